@@ -1,0 +1,14 @@
+import type { FlightRepository } from "@/database/flightRepository";
+import type { NoteRepository } from "@/database/noteRepository";
+import type { Unsubscribe } from "@/types/common";
+
+/** The data that a committed write changed. Appending track points publishes no topic. */
+export type DataTopic = "flights" | "notes" | "drafts";
+
+export interface Database {
+  /** Opens and migrates. Does nothing once open, and can be called again after a failure. */
+  open: () => Promise<void>;
+  subscribe: (onChange: (topics: DataTopic[]) => void) => Unsubscribe;
+  flights: FlightRepository;
+  notes: NoteRepository;
+}
