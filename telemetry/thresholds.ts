@@ -1,0 +1,4 @@
+export const GPS_LOST_MS = 30_000;
+export const GOOD_ACCURACY_M = 15;
+export const MAX_ACCURACY_M = 50;
+export const MAX_IMPLIED_SPEED_MPS = 350;
