@@ -1,24 +1,35 @@
 import type { Phase, Position } from "@/types/flight";
 
-export interface TracePoint extends Position {
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}
+
+export interface SeriesPoint {
   timeMs: number;
   /** True when the signal was lost between the previous point and this one. */
   isAfterGap: boolean;
 }
 
-export interface ProfilePoint {
-  timeMs: number;
+export interface TracePoint extends SeriesPoint, Position {}
+
+export interface ProfilePoint extends SeriesPoint {
   altitudeM: number | null;
   speedMps: number | null;
-  isAfterGap: boolean;
 }
 
 /** Everything that Flight DNA is drawn from. Ratios are fractions of the flight's duration. */
 export interface FlightDna {
   seed: string;
-  phaseSpans: { phase: Phase; ratio: number }[];
+  durationS: number;
+  /** In chronological order. The phase is null before the first movement. */
+  phaseSpans: { phase: Phase | null; ratio: number }[];
+  /** The upper bound of each quarter of the measured speeds; empty when none was measured. */
   speedQuartilesMps: number[];
+  /** Evenly spaced over the flight; null where the altitude was not measured. */
   altitudeProfileM: (number | null)[];
+  momentCount: number;
+  /** Moments too close to tell apart share one ratio. */
   momentRatios: number[];
 }
 

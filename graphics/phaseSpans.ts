@@ -1,0 +1,46 @@
+import type { Phase, PhaseSegment } from "@/types/flight";
+import type { TimeRange } from "@/types/graphics";
+
+export interface PhaseSpan extends TimeRange {
+  phase: Phase;
+}
+
+/**
+ * Closes the segments at `endMs` and joins neighbours of one phase. A gap shorter than
+ * `minGapMs` becomes part of the phase before it, which bounds the number of spans.
+ */
+export function listPhaseSpans(
+  segments: readonly PhaseSegment[],
+  endMs: number,
+  minGapMs: number
+): PhaseSpan[] {
+  const spans: PhaseSpan[] = [];
+  let previous: PhaseSpan | undefined;
+  for (const { phase, startMs, endMs: segmentEndMs } of segments) {
+    const spanEndMs = Math.min(segmentEndMs ?? endMs, endMs);
+    const isShortGap = phase === "unknown" && spanEndMs - startMs < minGapMs;
+    if (startMs > endMs) {
+      break;
+    }
+    if (previous && (isShortGap || previous.phase === phase)) {
+      previous.endMs = spanEndMs;
+    } else if (!isShortGap) {
+      previous = { phase, startMs, endMs: spanEndMs };
+      spans.push(previous);
+    }
+  }
+  return spans;
+}
+
+/** Lists the detected phases. Each one includes the gaps that interrupt or follow it. */
+export function listKnownPhaseSpans(segments: readonly PhaseSegment[], endMs: number): PhaseSpan[] {
+  return listPhaseSpans(segments, endMs, Number.POSITIVE_INFINITY);
+}
+
+/** Returns the phase at `timeMs`, or null before the first span. */
+export function getPhaseAt(
+  spans: readonly Pick<PhaseSpan, "phase" | "startMs">[],
+  timeMs: number
+): Phase | null {
+  return spans.findLast((span) => span.startMs <= timeMs)?.phase ?? null;
+}
