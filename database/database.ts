@@ -1,5 +1,6 @@
 import type { FlightRepository } from "@/database/flightRepository";
 import type { NoteRepository } from "@/database/noteRepository";
+import type { RecordingRepository } from "@/database/recordingRepository";
 import type { Unsubscribe } from "@/types/common";
 
 /** The data that a committed write changed. Appending track points publishes no topic. */
@@ -11,4 +12,5 @@ export interface Database {
   subscribe: (onChange: (topics: DataTopic[]) => void) => Unsubscribe;
   flights: FlightRepository;
   notes: NoteRepository;
+  recording: RecordingRepository;
 }
