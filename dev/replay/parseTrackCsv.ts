@@ -1,0 +1,125 @@
+// The browser build needs no Node globals, so the dev panel can use this module too.
+import { CsvError, parse } from "csv-parse/browser/esm/sync";
+import type { Fix } from "@/types/telemetry";
+
+const REQUIRED_COLUMNS = [
+  "timestamp_ms",
+  "latitude",
+  "longitude",
+  "altitude_m",
+  "speed_mps",
+  "heading_deg",
+  "accuracy_m",
+] as const;
+const COLUMNS = [...REQUIRED_COLUMNS, "received_ms"] as const;
+type Column = (typeof COLUMNS)[number];
+
+/** An empty `accuracy_m` means that the source has no such field. */
+const DEFAULT_ACCURACY_M = 10;
+const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+/** Excludes exponents, with which a spreadsheet rounds a timestamp to a few digits. */
+const TIMESTAMP_PATTERN = /^-?\d{1,15}(\.\d+)?$/;
+
+interface Row {
+  cells: string[];
+  lineNumber: number;
+}
+
+function createError(fileName: string, line: unknown, column: unknown, reason: string): Error {
+  return new Error(`${fileName}: line ${line}, column ${column}: ${reason}`);
+}
+
+function parseRows(text: string, fileName: string): Row[] {
+  const rows: Row[] = [];
+  try {
+    parse(text, {
+      bom: true,
+      trim: true,
+      record_delimiter: ["\r\n", "\n", "\r"],
+      relax_column_count: true,
+      skip_records_with_empty_values: true,
+      on_record(cells, { lines }) {
+        rows.push({ cells, lineNumber: lines });
+        return null;
+      },
+    });
+  } catch (error) {
+    throw error instanceof CsvError
+      ? createError(fileName, error.lines, Number(error.column) + 1, error.message)
+      : error;
+  }
+  return rows;
+}
+
+function parseHeader({ cells, lineNumber }: Row, fileName: string): string[] {
+  const names = cells.map((cell) => cell.toLowerCase());
+  const missingColumn = REQUIRED_COLUMNS.find((column) => !names.includes(column));
+  if (missingColumn) {
+    const reason = `missing from the header; expected "${REQUIRED_COLUMNS.join(",")}"`;
+    throw createError(fileName, lineNumber, missingColumn, reason);
+  }
+  const repeatedColumn = COLUMNS.find((name) => names.indexOf(name) !== names.lastIndexOf(name));
+  if (repeatedColumn) {
+    throw createError(fileName, lineNumber, repeatedColumn, "repeated in the header");
+  }
+  return names;
+}
+
+function parseFix(row: Row, header: string[], greatestTimestampMs: number, fileName: string): Fix {
+  const { cells, lineNumber } = row;
+  if (cells.length !== header.length) {
+    const column = header[cells.length] ?? header.length + 1;
+    const reason = `expected ${header.length} cells, received ${cells.length}`;
+    throw createError(fileName, lineNumber, column, reason);
+  }
+
+  function readOptional(column: Column): number | null {
+    const cell = cells[header.indexOf(column)] ?? "";
+    if (cell === "") {
+      return null;
+    }
+    const isTimestamp = column === "timestamp_ms" || column === "received_ms";
+    const pattern = isTimestamp ? TIMESTAMP_PATTERN : DECIMAL_PATTERN;
+    if (!(pattern.test(cell) && Number.isFinite(Number(cell)))) {
+      const expected = isTimestamp ? "epoch milliseconds in plain digits" : "a decimal number";
+      throw createError(fileName, lineNumber, column, `expected ${expected}, received "${cell}"`);
+    }
+    return Number(cell);
+  }
+
+  function readRequired(column: Column): number {
+    const value = readOptional(column);
+    if (value === null) {
+      throw createError(fileName, lineNumber, column, "expected a value, received an empty cell");
+    }
+    return value;
+  }
+
+  const fixTimeMs = readRequired("timestamp_ms");
+  return {
+    fixTimeMs,
+    receivedMs: readOptional("received_ms") ?? Math.max(greatestTimestampMs, fixTimeMs),
+    latitudeDeg: readRequired("latitude"),
+    longitudeDeg: readRequired("longitude"),
+    altitudeM: readOptional("altitude_m"),
+    mslAltitudeM: null,
+    speedMps: readOptional("speed_mps"),
+    headingDeg: readOptional("heading_deg"),
+    accuracyM: readOptional("accuracy_m") ?? DEFAULT_ACCURACY_M,
+  };
+}
+
+/** Returns at least one fix, or throws an error that names `fileName`, the line and the column. */
+export function parseTrackCsv(text: string, fileName: string): Fix[] {
+  const [headerRow = { cells: [], lineNumber: 1 }, ...rows] = parseRows(text, fileName);
+  const header = parseHeader(headerRow, fileName);
+  if (rows.length === 0) {
+    throw createError(fileName, headerRow.lineNumber + 1, 1, "expected a row after the header");
+  }
+  let greatestTimestampMs = Number.NEGATIVE_INFINITY;
+  return rows.map((row) => {
+    const fix = parseFix(row, header, greatestTimestampMs, fileName);
+    greatestTimestampMs = Math.max(greatestTimestampMs, fix.fixTimeMs);
+    return fix;
+  });
+}
