@@ -7,6 +7,7 @@ import type { PermissionService } from "@/services/permissions";
 import type { ShareService } from "@/services/share";
 import type { TrackingService } from "@/services/tracking";
 import type { DeviceLocale, Unsubscribe } from "@/types/common";
+import type { ThemePreference } from "@/types/settings";
 
 export interface AppInfo {
   version: string;
@@ -31,4 +32,8 @@ export interface DeviceServices {
   /** Prevents auto-lock until the returned function is called. */
   keepScreenAwake: () => Unsubscribe;
   playLightHaptic: () => void;
+  /** Makes the keyboard, pickers and system dialogs follow the theme setting. */
+  setNativeTheme: (theme: ThemePreference) => void;
+  /** Takes over the Android back button. The latest subscriber alone receives each press. */
+  subscribeToBackButton: (onPress: () => void) => Unsubscribe;
 }
