@@ -1,6 +1,6 @@
-import type { View } from "react-native";
+import type { ViewInstance } from "react-native";
 
 export interface ShareService {
   /** Captures a mounted view that has `collapsable={false}`, and opens the share sheet with it. */
-  shareView: (view: View, message: string) => Promise<void>;
+  shareView: (view: ViewInstance, message: string) => Promise<void>;
 }
