@@ -1,5 +1,6 @@
+import { hashText } from "@/graphics/hash";
 import { getRatio, interpolate, roundTo } from "@/graphics/math";
-import { listPhaseSpans } from "@/graphics/phaseSpans";
+import { listPhaseBlocks } from "@/graphics/phaseBlocks";
 import { getProfileReading, type ProfileReading } from "@/graphics/series";
 import type { Moment, PhaseSegment } from "@/types/flight";
 import type { FlightDna, ProfilePoint, TimeRange } from "@/types/graphics";
@@ -7,22 +8,9 @@ import type { FlightDna, ProfilePoint, TimeRange } from "@/types/graphics";
 const ALTITUDE_SAMPLE_COUNT = 72;
 const SPEED_SAMPLE_COUNT = 200;
 const QUARTILE_RATIOS = [0.25, 0.5, 0.75, 1];
-/** A shorter gap would not be visible in the ring. */
-const MIN_GAP_RATIO = 0.015;
-
-const HASH_MODULUS = 2_147_483_647;
-const HASH_MULTIPLIER = 48_271;
 
 type TrackInputs = Omit<FlightDna, "seed" | "momentCount" | "momentRatios">;
 type MomentTime = Pick<Moment, "timeMs">;
-
-function hashValue(value: unknown): string {
-  let hash = 1;
-  for (const character of JSON.stringify(value)) {
-    hash = ((hash + character.charCodeAt(0)) * HASH_MULTIPLIER) % HASH_MODULUS;
-  }
-  return hash.toString(16);
-}
 
 function sampleProfile(
   profile: readonly ProfilePoint[],
@@ -43,23 +31,6 @@ function getSpeedQuartiles(profile: readonly ProfilePoint[], range: TimeRange): 
   ).map((speedMps) => roundTo(speedMps, 1));
 }
 
-function getPhaseRatios(
-  segments: readonly PhaseSegment[],
-  { startMs, endMs }: TimeRange
-): FlightDna["phaseSpans"] {
-  const spans = listPhaseSpans(segments, endMs, (endMs - startMs) * MIN_GAP_RATIO);
-  const stationarySpan = { phase: null, startMs, endMs: spans[0]?.startMs ?? endMs };
-  return [stationarySpan, ...spans]
-    .map((span) => ({
-      phase: span.phase,
-      ratio: roundTo(
-        getRatio(span.endMs, startMs, endMs) - getRatio(span.startMs, startMs, endMs),
-        5
-      ),
-    }))
-    .filter(({ ratio }) => ratio > 0);
-}
-
 /**
  * Returns the DNA of the same track with `moments`. The seed is "<track hash>-<moment hash>",
  * so that the traits drawn from the first hash survive the deletion of a moment.
@@ -78,7 +49,7 @@ export function replaceDnaMoments(
     momentRatios: [...new Set(ratios)].sort((first, second) => first - second),
   };
   return {
-    seed: `${hashValue(trackInputs)}-${hashValue(momentInputs)}`,
+    seed: `${hashText(JSON.stringify(trackInputs)).toString(16)}-${hashText(JSON.stringify(momentInputs)).toString(16)}`,
     ...trackInputs,
     ...momentInputs,
   };
@@ -92,7 +63,7 @@ export function buildFlightDna(
 ): FlightDna {
   const trackInputs = {
     durationS: Math.round((range.endMs - range.startMs) / 1000),
-    phaseSpans: getPhaseRatios(segments, range),
+    phaseSpans: listPhaseBlocks(segments, range).map(({ phase, startRatio, endRatio }) => ({ phase, ratio: roundTo(endRatio - startRatio, 5) })),
     speedQuartilesMps: getSpeedQuartiles(profile, range),
     altitudeProfileM: sampleProfile(profile, range, ALTITUDE_SAMPLE_COUNT).map(({ altitudeM }) =>
       altitudeM === null ? null : Math.round(altitudeM)

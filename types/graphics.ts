@@ -39,3 +39,19 @@ export interface FlightGraphics {
   profile: ProfilePoint[];
   dna: FlightDna;
 }
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** SVG path data in the color of one phase. */
+export interface PhasePath {
+  phase: Phase;
+  path: string;
+}
