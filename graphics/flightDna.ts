@@ -63,7 +63,10 @@ export function buildFlightDna(
 ): FlightDna {
   const trackInputs = {
     durationS: Math.round((range.endMs - range.startMs) / 1000),
-    phaseSpans: listPhaseBlocks(segments, range).map(({ phase, startRatio, endRatio }) => ({ phase, ratio: roundTo(endRatio - startRatio, 5) })),
+    phaseSpans: listPhaseBlocks(segments, range).map(({ phase, startRatio, endRatio }) => ({
+      phase,
+      ratio: roundTo(endRatio - startRatio, 5),
+    })),
     speedQuartilesMps: getSpeedQuartiles(profile, range),
     altitudeProfileM: sampleProfile(profile, range, ALTITUDE_SAMPLE_COUNT).map(({ altitudeM }) =>
       altitudeM === null ? null : Math.round(altitudeM)

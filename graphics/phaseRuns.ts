@@ -76,7 +76,10 @@ export function splitIntoRuns(
     if (previous) {
       runs.push({ phase: "unknown", isGap: true, points: getGapPoints(index) });
     }
-    spanIndex = Math.max(0, spans.findLastIndex((span) => span.startMs <= point.timeMs));
+    spanIndex = Math.max(
+      0,
+      spans.findLastIndex((span) => span.startMs <= point.timeMs)
+    );
     startRun(point);
   }
   return runs;

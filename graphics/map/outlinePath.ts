@@ -63,7 +63,11 @@ function createPen(view: MapView, isFilled: boolean): OutlinePen {
       : scale * Math.sqrt(2 / (1 + depth));
     const x = Math.round(eastward * factor);
     const y = Math.round(-northward * factor);
-    if (isStarted && isOutside === wasOutside && (x - lastX) ** 2 + (y - lastY) ** 2 < minStep ** 2) {
+    if (
+      isStarted &&
+      isOutside === wasOutside &&
+      (x - lastX) ** 2 + (y - lastY) ** 2 < minStep ** 2
+    ) {
       return "";
     }
     const command = getCommand(x, y, isOutside);
