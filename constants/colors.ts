@@ -104,3 +104,6 @@ export type Hue = keyof typeof HUES;
 
 /** Text and icons on a `HUES` fill. */
 export const ON_HUE = "#ffffff";
+
+/** The strongest tint of a palette color on which text of that color stays AA. */
+export const CHIP_TINT_OPACITY = 0.09;

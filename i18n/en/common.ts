@@ -14,6 +14,13 @@ export const common = {
     message: "Your data is still on this phone. Please try again.",
   },
   characterCount: "%{length} / %{maxLength}",
+  notMeasured: "not measured",
+  discardChanges: {
+    title: "Discard your changes?",
+    message: "What you typed hasn’t been saved.",
+    confirm: "Discard",
+    cancel: "Keep editing",
+  },
   tabs: { home: "Home", history: "History", journal: "Journal", breathe: "Breathe", more: "More" },
   phases: {
     taxi: "Taxi",

@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { translate } from "@/i18n/translate";
+import { joinMeasurement, type Measurement, MISSING_VALUE } from "@/utils/measurementFormatter";
+
+interface ReadoutProps extends Measurement {
+  label: string;
+  variant?: "numeralLarge" | "numeral" | "numeralSmall";
+  isDimmed?: boolean;
+  style?: ViewProps["style"];
+}
+
+/** A heavy numeral with its unit, under an uppercase label. Screen readers get one element. */
+export function Readout({
+  label,
+  value,
+  unit,
+  variant = "numeral",
+  isDimmed = false,
+  style,
+}: ReadoutProps): ReactNode {
+  const isMissing = value === MISSING_VALUE;
+  const spokenValue = isMissing
+    ? translate("common.notMeasured")
+    : joinMeasurement({ value, unit });
+  return (
+    <View accessible aria-label={`${label}: ${spokenValue}`} style={style}>
+      <AppText tone="secondaryText" variant="label">
+        {label}
+      </AppText>
+      <View style={styles.valueRow}>
+        <AppText tone={isDimmed || isMissing ? "secondaryText" : "text"} variant={variant}>
+          {value}
+        </AppText>
+        {unit && !isMissing ? (
+          <AppText tone="secondaryText" variant="captionStrong">
+            {unit}
+          </AppText>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  valueRow: { alignItems: "baseline", columnGap: 3, flexDirection: "row", flexWrap: "wrap" },
+});

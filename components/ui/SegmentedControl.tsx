@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/constants/layout";
+import { createStyleHook, usePalette } from "@/hooks/usePalette";
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  values: readonly Value[];
+  selectedValue: Value;
+  getValueLabel: (value: Value) => string;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  values,
+  selectedValue,
+  getValueLabel,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <View aria-label={label} role="radiogroup" style={styles.track}>
+      {values.map((value) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Pressable
+            aria-checked={isSelected}
+            key={value}
+            onPress={() => onChange(value)}
+            role="radio"
+            style={styles.segment}
+          >
+            {({ pressed }) => (
+              <View style={[styles.pill, pressed && styles.pressed, isSelected && styles.selected]}>
+                <AppText
+                  color={isSelected ? palette.onAccent : palette.secondaryText}
+                  isCentered
+                  maxFontSizeMultiplier={1.4}
+                  variant="smallStrong"
+                >
+                  {getValueLabel(value)}
+                </AppText>
+              </View>
+            )}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  track: {
+    backgroundColor: palette.card,
+    borderColor: palette.border,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    flexDirection: "row",
+  },
+  segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  pill: {
+    borderRadius: RADIUS.pill,
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingVertical: SPACE.xs,
+  },
+  pressed: { backgroundColor: palette.border },
+  selected: { backgroundColor: palette.accent },
+}));

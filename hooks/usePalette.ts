@@ -1,0 +1,31 @@
+import { StyleSheet, useColorScheme } from "react-native";
+import { type ColorScheme, PALETTES, type Palette } from "@/constants/colors";
+import { useSettings } from "@/store/settingsStore";
+
+export function useActiveColorScheme(): ColorScheme {
+  const theme = useSettings((settings) => settings.theme);
+  const systemScheme = useColorScheme();
+  if (theme !== "system") {
+    return theme;
+  }
+  return systemScheme === "dark" ? "dark" : "light";
+}
+
+export function usePalette(): Palette {
+  return PALETTES[useActiveColorScheme()];
+}
+
+type StyleMap = Parameters<typeof StyleSheet.create>[0];
+
+/** Builds a style sheet per color scheme, and returns the hook that selects the active one. */
+export function createStyleHook<const Styles extends StyleMap>(
+  defineStyles: (palette: Palette) => Styles
+): () => Styles {
+  const stylesByScheme = {
+    light: StyleSheet.create(defineStyles(PALETTES.light)),
+    dark: StyleSheet.create(defineStyles(PALETTES.dark)),
+  };
+  return function useStyles(): Styles {
+    return stylesByScheme[useActiveColorScheme()];
+  };
+}
