@@ -110,7 +110,10 @@ export function createRecordingSession(
     return completion;
   }
 
-  async function buildTrimmedCompletion(endMs: number, onProgress?: ProgressListener): Promise<FlightCompletion> {
+  async function buildTrimmedCompletion(
+    endMs: number,
+    onProgress?: ProgressListener
+  ): Promise<FlightCompletion> {
     await writer.flush();
     const trimmedFlight = { ...flight, smoothnessTotals: smoothnessLog.getTotalsAt(endMs) };
     const trimmedTracker = await replayStoredTrack(database.recording, trimmedFlight, {
@@ -165,7 +168,13 @@ export function createRecordingSession(
 
     captureMoment() {
       const { timeMs, position, isStale } = getReadings();
-      return { id: createId(), flightId: id, timeMs, position: isStale ? null : position, label: null };
+      return {
+        id: createId(),
+        flightId: id,
+        timeMs,
+        position: isStale ? null : position,
+        label: null,
+      };
     },
 
     async saveMoment(moment) {
@@ -176,7 +185,9 @@ export function createRecordingSession(
 
     async complete({ shouldEndAtArrival, onProgress }) {
       const arrivalMs = shouldEndAtArrival ? getSuggestedEndMs(getReadings()) : null;
-      const completion = await (arrivalMs === null ? buildCurrentCompletion() : buildTrimmedCompletion(arrivalMs, onProgress));
+      const completion = await (arrivalMs === null
+        ? buildCurrentCompletion()
+        : buildTrimmedCompletion(arrivalMs, onProgress));
       await close(() => database.recording.completeFlight(id, completion));
     },
 

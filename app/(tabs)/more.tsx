@@ -1,0 +1,12 @@
+import type { ReactNode } from "react";
+import { TabHeader } from "@/components/ui/Header";
+import { Screen } from "@/components/ui/Screen";
+import { translate } from "@/i18n/translate";
+
+export default function MoreRoute(): ReactNode {
+  return (
+    <Screen isTab>
+      <TabHeader title={translate("common.tabs.more")} />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Page } from "@playwright/test";
+
+const OUTPUT_DIRECTORY = "screenshots";
+/** Longer than every layout and overlay transition. */
+const TRANSITION_MS = 450;
+
+const VIEWPORTS = [
+  { name: "small", width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  { name: "tablet", width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
+  { name: "phone", width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+];
+
+/**
+ * Saves the current state as screenshots/<viewport>-<color scheme>/<name>.png. `prepare` runs after
+ * each resize, for example to scroll.
+ */
+export async function captureScreen(page: Page, name: string, prepare?: () => Promise<unknown>) {
+  const session = await page.context().newCDPSession(page);
+  for (const { name: viewportName, insets, width, height } of VIEWPORTS) {
+    await page.setViewportSize({ width, height });
+    await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    for (const colorScheme of ["dark", "light"] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(TRANSITION_MS);
+      await prepare?.();
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${viewportName}-${colorScheme}/${name}.png`,
+        style: "#dev-panel { display: none !important; }",
+      });
+    }
+  }
+}
