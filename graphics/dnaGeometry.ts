@@ -3,7 +3,6 @@ import { DNA_BACKDROPS, type DnaBackdrop } from "@/constants/dnaColors";
 import { createSeededRandom } from "@/graphics/hash";
 import { buildMarkerPath } from "@/graphics/markers";
 import { clamp, interpolate, roundTo } from "@/graphics/math";
-import type { PhaseBlock } from "@/graphics/phaseBlocks";
 import { joinPathsByPhase } from "@/graphics/phaseRuns";
 import type { Phase } from "@/types/flight";
 import type { FlightDna, PhasePath, Point } from "@/types/graphics";
@@ -35,11 +34,17 @@ const RAY_TWIST_RATIOS = [0, 0, 0.06, -0.06] as const;
 
 type RayStyle = (typeof RAY_STYLES)[number];
 
+interface RingArc {
+  phase: Phase;
+  startRatio: number;
+  endRatio: number;
+}
+
 export interface DnaGeometry {
   backdrop: DnaBackdrop;
   ringPaths: PhasePath[];
   /** The parts of the ring without a detected phase. */
-  ringGapPath: string;
+  ringGapPaths: PhasePath[];
   rayPaths: PhasePath[];
   rayStyle: RayStyle;
   /** One arc for each speed quartile, slowest first. */
@@ -62,12 +67,12 @@ function formatArc(startRatio: number, endRatio: number, radius: number): string
   return `M${formatPoint(startRatio, radius)}A${radius} ${radius} 0 ${largeArcFlag} 1 ${formatPoint(endRatio, radius)}`;
 }
 
-function formatRingArc({ startRatio, endRatio }: Omit<PhaseBlock, "phase">): string {
+function formatRingArc({ startRatio, endRatio }: RingArc): string {
   const inset = Math.min(RING_SPACING_RATIO, (endRatio - startRatio) / 4);
   return formatArc(startRatio + inset, endRatio - inset, RING_RADIUS);
 }
 
-function listBlocks({ phaseSpans }: FlightDna): (PhaseBlock & { phase: Phase })[] {
+function listRingArcs({ phaseSpans }: FlightDna): RingArc[] {
   let endRatio = 0;
   const spans = phaseSpans.length > 0 ? phaseSpans : [{ phase: null, ratio: 1 }];
   return spans.map(({ phase, ratio }) => {
@@ -128,21 +133,21 @@ export function buildDnaGeometry(dna: FlightDna): DnaGeometry {
   const rayStyle = pickOption(RAY_STYLES);
   const anchorRatio = pickOption(RAY_ANCHOR_RATIOS);
   const twistRatio = pickOption(RAY_TWIST_RATIOS);
-  const blocks = listBlocks(dna);
+  const arcs = listRingArcs(dna);
   const rays = getRayLengths(dna, rayStyle.count, pickOption([3, 4, 6])).map((length, index) => {
     const turnRatio = (index + 0.5) / rayStyle.count;
-    const block = blocks.find(({ endRatio }) => endRatio >= turnRatio);
+    const arc = arcs.find(({ endRatio }) => endRatio >= turnRatio);
     return {
-      phase: length === null ? "unknown" : (block?.phase ?? "unknown"),
+      phase: length === null ? "unknown" : (arc?.phase ?? "unknown"),
       path: formatRay(turnRatio, length ?? 0, anchorRatio, twistRatio),
     } satisfies PhasePath;
   });
-  const ringPaths = joinPathsByPhase(blocks, formatRingArc);
+  const ringPaths = joinPathsByPhase(arcs, formatRingArc);
 
   return {
     backdrop,
     ringPaths: ringPaths.filter(({ phase }) => phase !== "unknown"),
-    ringGapPath: ringPaths.find(({ phase }) => phase === "unknown")?.path ?? "",
+    ringGapPaths: ringPaths.filter(({ phase }) => phase === "unknown"),
     rayPaths: joinPathsByPhase(rays, ({ path }) => path),
     rayStyle,
     corePaths: buildCorePaths(dna),

@@ -1,3 +1,4 @@
+import { scaleLinear } from "d3-scale";
 import { getRatio } from "@/graphics/math";
 import { listPhaseSpans } from "@/graphics/phaseSpans";
 import type { Phase, PhaseSegment } from "@/types/flight";
@@ -5,10 +6,13 @@ import type { TimeRange } from "@/types/graphics";
 
 /** A shorter gap is too narrow to hatch alone. */
 const MIN_GAP_RATIO = 0.015;
+const MIN_BLOCK_RATIO = 0.02;
 /** Short gaps are hatched together where they take this share of the time. */
 const MIN_CLUSTER_LOSS_RATIO = 0.1;
 
 export interface RatioRange {
+  /** Identifies the range while a recording goes on and its ratios change. */
+  startMs: number;
   startRatio: number;
   endRatio: number;
 }
@@ -20,6 +24,7 @@ export interface PhaseBlock extends RatioRange {
 
 function toRatioRange(part: TimeRange, { startMs, endMs }: TimeRange): RatioRange {
   return {
+    startMs: part.startMs,
     startRatio: getRatio(part.startMs, startMs, endMs),
     endRatio: getRatio(part.endMs, startMs, endMs),
   };
@@ -61,11 +66,38 @@ export function listPhaseBlocks(segments: readonly PhaseSegment[], range: TimeRa
 }
 
 /** Lists the stretches where gaps too short for a block of their own kept occurring. */
-export function listIntermittentRanges(
+function listIntermittentRanges(
   segments: readonly PhaseSegment[],
   range: TimeRange
 ): RatioRange[] {
   return listGapClusters(segments, range.endMs, (range.endMs - range.startMs) * MIN_GAP_RATIO)
     .map((cluster) => toRatioRange(cluster, range))
     .filter(({ startRatio, endRatio }) => endRatio - startRatio >= MIN_GAP_RATIO / 3);
+}
+
+/** Widens the blocks of short phases, such as takeoff, so that each one stays visible. */
+export function layOutPhaseBar(
+  segments: readonly PhaseSegment[],
+  range: TimeRange
+): { blocks: PhaseBlock[]; intermittentRanges: RatioRange[] } {
+  const blocks = listPhaseBlocks(segments, range);
+  const widths = blocks.map((block) =>
+    Math.max(block.endRatio - block.startRatio, block.phase ? MIN_BLOCK_RATIO : 0)
+  );
+  const totalWidth = widths.reduce((sum, width) => sum + width, 0);
+  let offset = 0;
+  const edges = widths.map((width) => {
+    offset += width;
+    return offset / totalWidth;
+  });
+  const stretch = scaleLinear([0, ...blocks.map((block) => block.endRatio)], [0, ...edges]);
+  const stretchRange = ({ startMs, startRatio, endRatio }: RatioRange): RatioRange => ({
+    startMs,
+    startRatio: stretch(startRatio),
+    endRatio: stretch(endRatio),
+  });
+  return {
+    blocks: blocks.map((block) => ({ phase: block.phase, ...stretchRange(block) })),
+    intermittentRanges: listIntermittentRanges(segments, range).map(stretchRange),
+  };
 }

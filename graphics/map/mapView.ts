@@ -1,4 +1,4 @@
-import { clamp } from "@/graphics/math";
+import { clamp, RADIANS_PER_DEGREE } from "@/graphics/math";
 import {
   addScaledVector,
   EARTH_RADIUS_M,
@@ -129,4 +129,16 @@ export function createProjection(view: MapView): (position: Position) => Point {
 
 export function getMetersPerPixel({ scale }: Pick<MapView, "scale">): number {
   return EARTH_RADIUS_M / scale;
+}
+
+/** Returns the clockwise angle on the map of a heading, which differs where meridians slant. */
+export function getScreenHeadingDeg(view: MapView, position: Position, headingDeg: number): number {
+  const { center, east, north } = getAxes(toUnitVector(position.longitudeDeg, position.latitudeDeg));
+  const headingRad = headingDeg * RADIANS_PER_DEGREE;
+  const step = 1 / view.scale;
+  const shiftedEast = addScaledVector(center, east, step * Math.sin(headingRad));
+  const ahead = normalizeVector(addScaledVector(shiftedEast, north, step * Math.cos(headingRad)));
+  const start = projectVector(getViewAxes(view), center);
+  const end = projectVector(getViewAxes(view), ahead);
+  return Math.atan2(end.x - start.x, end.y - start.y) / RADIANS_PER_DEGREE;
 }

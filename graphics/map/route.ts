@@ -32,11 +32,17 @@ export function listRoutePositions(trace: readonly TracePoint[]): Position[] {
   });
 }
 
-export function buildRoutePaths(
+export interface Route {
+  paths: LinePaths;
+  /** Every vertex of `paths`, in chronological order. */
+  points: Point[];
+}
+
+export function buildRoute(
   trace: readonly TracePoint[],
   segments: readonly PhaseSegment[],
   view: MapView
-): LinePaths {
+): Route {
   const project = createProjection(view);
   const points = trace.map((point) => {
     const { x, y } = project(point);
@@ -55,5 +61,6 @@ export function buildRoutePaths(
   }
 
   const spans = listKnownPhaseSpans(segments, Number.POSITIVE_INFINITY);
-  return formatRuns(splitIntoRuns(points, spans, getGapPoints));
+  const runs = splitIntoRuns(points, spans, getGapPoints);
+  return { paths: formatRuns(runs), points: runs.flatMap((run) => run.points) };
 }

@@ -1,0 +1,75 @@
+import { clamp } from "@/graphics/math";
+import type { Point, Size } from "@/types/graphics";
+
+export const LABEL_HEIGHT_PX = 22;
+const MAX_LABEL_WIDTH_PX = 140;
+const AVERAGE_CHARACTER_WIDTH_PX = 7.5;
+const LABEL_PADDING_PX = 14;
+const MARKER_CLEARANCE_PX = 11;
+const EDGE_MARGIN_PX = 4;
+const OBSTACLE_MARGIN_PX = 4;
+
+export interface EndpointLabel {
+  text: string;
+  anchor: Point;
+}
+
+/** The label lies within this box, aligned toward its anchor. */
+export interface LabelBox extends Point {
+  width: number;
+  alignment: "flex-start" | "center" | "flex-end";
+}
+
+function listCandidateBoxes({ x, y }: Point, width: number, size: Size): LabelBox[] {
+  const middleY = y - LABEL_HEIGHT_PX / 2;
+  const centeredX = clamp(x - width / 2, EDGE_MARGIN_PX, size.width - width - EDGE_MARGIN_PX);
+  return [
+    { x: x + MARKER_CLEARANCE_PX, y: middleY, width, alignment: "flex-start" },
+    { x: x - MARKER_CLEARANCE_PX - width, y: middleY, width, alignment: "flex-end" },
+    { x: centeredX, y: y + MARKER_CLEARANCE_PX, width, alignment: "center" },
+    { x: centeredX, y: y - MARKER_CLEARANCE_PX - LABEL_HEIGHT_PX, width, alignment: "center" },
+  ];
+}
+
+function countConflicts(box: LabelBox, obstacles: readonly Point[], size: Size): number {
+  const right = box.x + box.width;
+  const bottom = box.y + LABEL_HEIGHT_PX;
+  if (box.x < 0 || box.y < 0 || right > size.width || bottom > size.height) {
+    return Number.MAX_SAFE_INTEGER;
+  }
+  return obstacles.filter(
+    ({ x, y }) =>
+      x > box.x - OBSTACLE_MARGIN_PX &&
+      x < right + OBSTACLE_MARGIN_PX &&
+      y > box.y - OBSTACLE_MARGIN_PX &&
+      y < bottom + OBSTACLE_MARGIN_PX
+  ).length;
+}
+
+/** Returns points that cover the box, so that the next label avoids it. */
+function sampleBox({ x, y, width }: LabelBox): Point[] {
+  return Array.from({ length: Math.ceil(width / 4) }, (_value, index) => ({
+    x: x + index * 4,
+    y: y + (index % 2) * LABEL_HEIGHT_PX,
+  }));
+}
+
+/** Puts each label on the side of its anchor where it covers the fewest `routePoints`. */
+export function placeLabels<Label extends EndpointLabel>(
+  labels: readonly Label[],
+  routePoints: readonly Point[],
+  size: Size
+): (Label & { box: LabelBox })[] {
+  const obstacles = [...routePoints];
+  return labels.map((label) => {
+    const textWidth = label.text.length * AVERAGE_CHARACTER_WIDTH_PX + LABEL_PADDING_PX;
+    const width = Math.min(MAX_LABEL_WIDTH_PX, Math.ceil(textWidth * 1.25));
+    const box = listCandidateBoxes(label.anchor, width, size).reduce((best, candidate) =>
+      countConflicts(candidate, obstacles, size) < countConflicts(best, obstacles, size)
+        ? candidate
+        : best
+    );
+    obstacles.push(...sampleBox(box));
+    return { ...label, box };
+  });
+}
