@@ -107,3 +107,6 @@ export const ON_HUE = "#ffffff";
 
 /** The strongest tint of a palette color on which text of that color stays AA. */
 export const CHIP_TINT_OPACITY = 0.09;
+
+/** A moment's dot on the route, the profile and Flight DNA. */
+export const MOMENT_MARKER = "#f5a623";

@@ -66,10 +66,7 @@ export function listPhaseBlocks(segments: readonly PhaseSegment[], range: TimeRa
 }
 
 /** Lists the stretches where gaps too short for a block of their own kept occurring. */
-function listIntermittentRanges(
-  segments: readonly PhaseSegment[],
-  range: TimeRange
-): RatioRange[] {
+function listIntermittentRanges(segments: readonly PhaseSegment[], range: TimeRange): RatioRange[] {
   return listGapClusters(segments, range.endMs, (range.endMs - range.startMs) * MIN_GAP_RATIO)
     .map((cluster) => toRatioRange(cluster, range))
     .filter(({ startRatio, endRatio }) => endRatio - startRatio >= MIN_GAP_RATIO / 3);

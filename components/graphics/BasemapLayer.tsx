@@ -20,7 +20,11 @@ function Basemap(view: MapView): ReactNode {
   }
 
   const globeRadius = view.horizonChord * view.scale;
-  const lineProps = { fill: "none", stroke: palette.secondaryText, strokeLinejoin: "round" } as const;
+  const lineProps = {
+    fill: "none",
+    stroke: palette.secondaryText,
+    strokeLinejoin: "round",
+  } as const;
   return (
     <Svg height={height} style={StyleSheet.absoluteFill} width={width}>
       <Circle
@@ -41,7 +45,13 @@ function Basemap(view: MapView): ReactNode {
         ) : null}
       </G>
       {globeRadius < width + height ? (
-        <Circle cx={width / 2} cy={height / 2} fill="none" r={globeRadius} stroke={palette.border} />
+        <Circle
+          cx={width / 2}
+          cy={height / 2}
+          fill="none"
+          r={globeRadius}
+          stroke={palette.border}
+        />
       ) : null}
     </Svg>
   );

@@ -39,7 +39,7 @@ function MapLayers(props: Omit<RouteMapProps, "height"> & { size: Size }): React
   const { trace, segments, moments, labels, isComplete, marker, size } = props;
   const view = fitMapView(listRoutePositions(trace), size);
   // The first use of the atlas is slow, so the rest of the screen is drawn before the land.
-  const isLandShown = useDeferredValue(true, false);
+  const isLandShown: boolean = useDeferredValue<boolean>(true, false);
   return (
     <>
       {isLandShown ? <BasemapLayer {...view} /> : null}

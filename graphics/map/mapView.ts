@@ -133,7 +133,9 @@ export function getMetersPerPixel({ scale }: Pick<MapView, "scale">): number {
 
 /** Returns the clockwise angle on the map of a heading, which differs where meridians slant. */
 export function getScreenHeadingDeg(view: MapView, position: Position, headingDeg: number): number {
-  const { center, east, north } = getAxes(toUnitVector(position.longitudeDeg, position.latitudeDeg));
+  const { center, east, north } = getAxes(
+    toUnitVector(position.longitudeDeg, position.latitudeDeg)
+  );
   const headingRad = headingDeg * RADIANS_PER_DEGREE;
   const step = 1 / view.scale;
   const shiftedEast = addScaledVector(center, east, step * Math.sin(headingRad));
