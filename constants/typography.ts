@@ -44,6 +44,7 @@ export const TEXT_VARIANTS = {
   body: defineVariant(FONTS.regular, 16, 23),
   smallStrong: defineVariant(FONTS.semibold, 14, 19),
   small: defineVariant(FONTS.regular, 14, 19),
+  segment: defineVariant(FONTS.bold, 14, 19, 1.4),
   captionStrong: defineVariant(FONTS.bold, 12, 16),
   caption: defineVariant(FONTS.regular, 13, 17),
   label: defineVariant(FONTS.bold, 11, 15, 2, { letterSpacing: 0.7, textTransform: "uppercase" }),

@@ -39,8 +39,7 @@ export function SegmentedControl<Value extends string | number>({
                 <AppText
                   color={isSelected ? palette.onAccent : palette.secondaryText}
                   isCentered
-                  maxFontSizeMultiplier={1.4}
-                  variant="smallStrong"
+                  variant="segment"
                 >
                   {getValueLabel(value)}
                 </AppText>

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { withLargeText } from "./largeText";
 
 const OUTPUT_DIRECTORY = "screenshots";
 /** Longer than every layout and overlay transition. */
@@ -11,22 +12,27 @@ const VIEWPORTS = [
 ];
 
 /**
- * Saves the current state as screenshots/<viewport>-<color scheme>/<name>.png. `prepare` runs after
- * each resize, for example to scroll.
+ * Saves the current state as screenshots/<viewport>-<color scheme>/<name>.png, and once more in
+ * screenshots/large-text/. `prepare` runs before each picture, for example to scroll.
  */
 export async function captureScreen(page: Page, name: string, prepare?: () => Promise<unknown>) {
+  async function savePicture(directory: string) {
+    await page.waitForTimeout(TRANSITION_MS);
+    await prepare?.();
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${directory}/${name}.png`,
+      style: "#dev-panel { display: none !important; }",
+    });
+  }
+
   const session = await page.context().newCDPSession(page);
   for (const { name: viewportName, insets, width, height } of VIEWPORTS) {
     await page.setViewportSize({ width, height });
     await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
     for (const colorScheme of ["dark", "light"] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(TRANSITION_MS);
-      await prepare?.();
-      await page.screenshot({
-        path: `${OUTPUT_DIRECTORY}/${viewportName}-${colorScheme}/${name}.png`,
-        style: "#dev-panel { display: none !important; }",
-      });
+      await savePicture(`${viewportName}-${colorScheme}`);
     }
   }
+  await withLargeText(page, () => savePicture("large-text"));
 }
