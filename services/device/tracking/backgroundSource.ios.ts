@@ -30,15 +30,15 @@ async function stopTaskAndNotification(): Promise<void> {
   ]);
 }
 
-// The definition must run while the bundle loads: iOS can relaunch the app without its UI.
-defineTask<{ locations?: LocationObject[] } | null>(TASK_NAME, async ({ data }) => {
+// The definition must run while the bundle loads, because queued events arrive before any render.
+defineTask<{ locations?: LocationObject[] }>(TASK_NAME, async ({ data }) => {
   if (!fixListener) {
     // iOS restored the task of an earlier process. Left running, it would keep GPS on indefinitely.
     await stopTaskAndNotification();
     return;
   }
-  // A Core Location error arrives without data. Updates continue after it.
-  const fixes = (data?.locations ?? []).map(mapClassicLocation);
+  // A Core Location error arrives without locations. Updates continue after it.
+  const fixes = (data.locations ?? []).map(mapClassicLocation);
   if (fixes.length > 0) {
     await fixListener(fixes.sort((first, second) => first.fixTimeMs - second.fixTimeMs));
   }
