@@ -10,6 +10,8 @@ module.exports = {
   resolver: "react-native-reanimated/jest/resolver.js",
   setupFiles: ["react-native-gesture-handler/jestSetup.js", "<rootDir>/test/setup.ts"],
   testTimeout: 60_000,
+  // The preset transforms no .mjs file, which is what the d3 packages resolve to.
+  transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
     pattern.replace("(?!(", `(?!(${TRANSFORMED_PACKAGES.join("|")}|`)
   ),
