@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { chromium } from "@playwright/test";
 import { IMAGES, type ImageSpec } from "@/dev/icons/images";
+import { findChromiumPath } from "@/e2e/support/chromium";
 
 function buildPage({ colors = {}, layers, scale }: ImageSpec): string {
   const variables = Object.entries(colors).map(([name, color]) => `--${name}: ${color};`);
@@ -14,7 +15,7 @@ function buildPage({ colors = {}, layers, scale }: ImageSpec): string {
 }
 
 async function renderImages(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromiumPath() });
   try {
     const page = await browser.newPage();
     for (const image of IMAGES) {
