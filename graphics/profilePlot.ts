@@ -26,7 +26,7 @@ export interface ProfilePlotOptions extends Size {
   spans: readonly PhaseSpan[];
 }
 
-export interface ProfilePlot extends LinePaths {
+export interface ProfilePlot extends LinePaths, Size {
   areaPaths: PhasePath[];
   /** In SI units, from zero upward. */
   tickValues: number[];
@@ -70,6 +70,8 @@ export function buildProfilePlot(
 
   return {
     ...formatRuns(runs),
+    width,
+    height,
     areaPaths: joinPathsByPhase(
       runs.filter((run) => !run.isGap),
       (run) => formatArea(run.points)

@@ -1,0 +1,46 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { ExpandableList } from "@/components/detail/ExpandableList";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { PressableCard } from "@/components/ui/Card";
+import { Section } from "@/components/ui/Section";
+import { ErrorState } from "@/components/ui/StateViews";
+import { useFlightNotes } from "@/hooks/useFlightDetail";
+import { translate } from "@/i18n/translate";
+
+const INITIAL_NOTE_COUNT = 4;
+
+export function NoteSection({ flightId }: { flightId: string }): ReactNode {
+  const { data: notes, isError, refetch } = useFlightNotes(flightId);
+  return (
+    <Section title={translate("detail.notes.title")}>
+      {isError ? <ErrorState onRetry={refetch} /> : null}
+      {notes?.length === 0 ? (
+        <AppText tone="secondaryText" variant="small">
+          {translate("detail.notes.empty")}
+        </AppText>
+      ) : null}
+      <ExpandableList
+        initialCount={INITIAL_NOTE_COUNT}
+        items={notes ?? []}
+        renderItem={(note) => (
+          <PressableCard key={note.id} onPress={() => router.navigate(`/note/${note.id}`)}>
+            <AppText numberOfLines={2}>{note.title || note.body}</AppText>
+          </PressableCard>
+        )}
+      />
+      <Button
+        icon="create-outline"
+        label={translate("detail.notes.add")}
+        onPress={() =>
+          router.navigate({
+            pathname: "/note/[id]",
+            params: { id: "new", flightId, timing: "after" },
+          })
+        }
+        variant="tonal"
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+import { useRecyclingState } from "@shopify/flash-list";
+import { type ReactNode, useRef } from "react";
+import { Pressable, StyleSheet } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { HUES, ON_HUE } from "@/constants/colors";
+import { RADIUS, SPACE } from "@/constants/layout";
+import { translate } from "@/i18n/translate";
+
+interface SwipeToDeleteProps {
+  /** The row closes when the list reuses it for another item. */
+  itemId: string;
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactNode {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isOpen, setIsOpen] = useRecyclingState(false, [itemId], () =>
+    swipeableRef.current?.reset()
+  );
+
+  function handleDeletePress(): void {
+    swipeableRef.current?.close();
+    onDelete();
+  }
+
+  return (
+    <Swipeable
+      containerStyle={styles.container}
+      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableWillOpen={() => setIsOpen(true)}
+      overshootRight={false}
+      ref={swipeableRef}
+      renderRightActions={() => (
+        <Pressable
+          aria-hidden={!isOpen}
+          aria-label={translate("history.deleteAction")}
+          focusable={isOpen}
+          onPress={handleDeletePress}
+          role="button"
+          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+        >
+          <Icon color={ON_HUE} name="trash" size={22} />
+          <AppText color={ON_HUE} variant="captionStrong">
+            {translate("common.delete")}
+          </AppText>
+        </Pressable>
+      )}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: "visible" },
+  action: {
+    alignItems: "center",
+    backgroundColor: HUES.red.fill,
+    borderRadius: RADIUS.card,
+    gap: 2,
+    justifyContent: "center",
+    marginLeft: SPACE.sm,
+    minWidth: 80,
+    paddingHorizontal: SPACE.sm,
+  },
+  pressed: { backgroundColor: HUES.red.edge },
+});
