@@ -14,9 +14,9 @@ export function groupFlightsByYear(
 ): HistoryItem[] {
   const years = flights.map((flight) => getWallClockYear(flight.startedAtMs, flight.utcOffsetMin));
   return yearTotals.flatMap((totals): HistoryItem[] => {
-    const rows = flights.filter((_flight, index) => years[index] === totals.year).map(
-      (flight): HistoryItem => ({ kind: "flight", key: flight.id, flight })
-    );
+    const rows = flights
+      .filter((_flight, index) => years[index] === totals.year)
+      .map((flight): HistoryItem => ({ kind: "flight", key: flight.id, flight }));
     return rows.length > 0 ? [{ kind: "year", key: String(totals.year), totals }, ...rows] : [];
   });
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from "react";
-import type { ScrollView } from "react-native";
+import type { ScrollViewInstance } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { DnaSection } from "@/components/detail/DnaSection";
 import { MomentSection } from "@/components/detail/MomentSection";
@@ -17,7 +17,7 @@ interface DetailContentProps {
 
 export function DetailContent({ detail, onShare }: DetailContentProps): ReactNode {
   const { flight, segments, moments, graphics } = detail;
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollViewInstance>(null);
   const isMotionReduced = useReducedMotion();
   const [selectedMs, setSelectedMs] = useState<number | null>(null);
   const range = { startMs: flight.startedAtMs, endMs: flight.endedAtMs ?? flight.startedAtMs };
@@ -29,7 +29,12 @@ export function DetailContent({ detail, onShare }: DetailContentProps): ReactNod
 
   return (
     <ScreenScrollView ref={scrollRef}>
-      <RouteExplorer detail={detail} onSelect={setSelectedMs} range={range} selectedMs={selectedMs} />
+      <RouteExplorer
+        detail={detail}
+        onSelect={setSelectedMs}
+        range={range}
+        selectedMs={selectedMs}
+      />
       <StatsCard flight={flight} />
       <PhaseSection flight={flight} onJump={jumpToTime} range={range} segments={segments} />
       <MomentSection dna={graphics.dna} flight={flight} moments={moments} onJump={jumpToTime} />

@@ -39,7 +39,11 @@ export function DetailHeader({ flight, onShare, onDeleteRequest }: DetailHeaderP
             onPress={() => setOpenSheet("labels")}
           />
         ) : null}
-        <IconButton icon="share-outline" label={translate("detail.actions.share")} onPress={onShare} />
+        <IconButton
+          icon="share-outline"
+          label={translate("detail.actions.share")}
+          onPress={onShare}
+        />
         <IconButton
           icon="ellipsis-horizontal"
           label={translate("detail.actions.more")}

@@ -64,7 +64,8 @@ export function PhaseSection({ flight, segments, range, onJump }: PhaseSectionPr
   const spans = listKnownPhaseSpans(segments, range.endMs);
   const percent = Math.round(flight.gpsCoverageRatio * 100);
   const { blocks, intermittentRanges } = layOutPhaseBar(segments, range);
-  const isHatched = intermittentRanges.length > 0 || blocks.some(({ phase }) => phase === "unknown");
+  const isHatched =
+    intermittentRanges.length > 0 || blocks.some(({ phase }) => phase === "unknown");
   const footnote = [
     spans.length === 0 && translate("detail.phases.empty"),
     translate("detail.phases.coverage", { percent }),

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewInstance } from "react-native";
 import { formatDurationReadout } from "@/components/detail/formatDurationReadout";
 import { FlightDnaGraphic } from "@/components/graphics/FlightDnaGraphic";
 import { AppText } from "@/components/ui/AppText";
@@ -19,7 +19,7 @@ const SECONDARY_TEXT = { ...PRIMARY_TEXT, color: DNA_PALETTE.secondaryText };
 interface ShareCardProps {
   flight: Flight;
   dna: FlightDna;
-  ref: Ref<View>;
+  ref: Ref<ViewInstance>;
 }
 
 /** Carries the summary too, because Android's share sheet takes an image or text but not both. */

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewInstance } from "react-native";
 import { ShareCard } from "@/components/detail/ShareCard";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
@@ -41,9 +41,9 @@ function formatSummaryLine(flight: Flight, formatter: Formatter): string {
 export function ShareSheet({ flight, dna, isOpen, onClose }: ShareSheetProps): ReactNode {
   const { share } = useServices();
   const formatter = useFormatter();
-  const cardRef = useRef<View>(null);
+  const cardRef = useRef<ViewInstance>(null);
   const sharing = useMutation({
-    mutationFn: (card: View) => share.shareView(card, formatSummaryLine(flight, formatter)),
+    mutationFn: (card: ViewInstance) => share.shareView(card, formatSummaryLine(flight, formatter)),
     onSuccess: () => onClose(),
     onError: () => showToast("failure", translate("detail.share.failure")),
   });

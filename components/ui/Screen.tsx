@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { ScrollView, type ScrollViewProps, View } from "react-native";
+import type { ComponentProps, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_COLUMN, SPACE } from "@/constants/layout";
 import { createStyleHook } from "@/hooks/usePalette";
@@ -22,7 +22,10 @@ export function Screen({ children, isTab = false }: ScreenProps): ReactNode {
   return <View style={[styles.screen, insetPadding]}>{children}</View>;
 }
 
-export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...props
+}: ComponentProps<typeof ScrollView>): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
