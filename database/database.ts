@@ -1,3 +1,4 @@
+import type { BackupRepository } from "@/database/backupRepository";
 import type { FlightRepository } from "@/database/flightRepository";
 import type { NoteRepository } from "@/database/noteRepository";
 import type { RecordingRepository } from "@/database/recordingRepository";
@@ -10,6 +11,7 @@ export interface Database {
   /** Opens and migrates. Does nothing once open, and can be called again after a failure. */
   open: () => Promise<void>;
   subscribe: (onChange: (topics: DataTopic[]) => void) => Unsubscribe;
+  backup: BackupRepository;
   flights: FlightRepository;
   notes: NoteRepository;
   recording: RecordingRepository;
