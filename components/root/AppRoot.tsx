@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { OperationDialog } from "@/components/more/OperationDialog";
 import { CrashBoundary } from "@/components/root/CrashBoundary";
 import { FormatterProvider } from "@/components/root/FormatterProvider";
 import { LaunchGate } from "@/components/root/LaunchGate";
@@ -30,6 +31,7 @@ export function AppRoot({ services }: { services: AppServices }): ReactNode {
                     <PortalProvider shouldAddRootHost={false}>
                       <OverlayHost>
                         <LaunchGate />
+                        <OperationDialog />
                       </OverlayHost>
                     </PortalProvider>
                   </ToastHost>

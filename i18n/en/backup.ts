@@ -1,1 +1,70 @@
-export const backup = {};
+export const backup = {
+  export: {
+    title: "Export all data",
+    subtitle: "Save flights, notes and settings to a file",
+    progress: "Exporting your data",
+    gpxProgress: "Exporting the track",
+    saved: "Saved %{fileName}",
+    failed: "The file couldn’t be saved. Check for free storage, or choose another folder.",
+    tooLarge:
+      "Your data is over the %{maxGigabytes} GB that one export can hold. Save some flights as GPX, delete them, then try again.",
+  },
+  restore: {
+    title: "Restore from an export",
+    subtitle: "Add its flights and notes to this phone",
+    progress: "Restoring your data",
+    progressMessage: "Keep Wingtrace open. If you cancel, nothing changes.",
+    doneTitle: "Restore complete",
+    unchangedTitle: "Nothing new to add",
+    emptyFile: "This export has no flights or notes.",
+    flights: {
+      added: { one: "1 flight added", other: "%{total} flights added" },
+      extended: {
+        one: "1 flight updated with its full track",
+        other: "%{total} flights updated with their full tracks",
+      },
+      kept: { one: "1 flight was already here", other: "%{total} flights were already here" },
+    },
+    notes: {
+      added: { one: "1 note added", other: "%{total} notes added" },
+      updated: { one: "1 note updated", other: "%{total} notes updated" },
+      kept: { one: "1 note was already here", other: "%{total} notes were already here" },
+    },
+    settingsRestored: "Settings restored",
+    failedTitle: "Couldn’t restore this file",
+    failedMessage: "%{cause}\n\nNothing on this phone was changed.",
+    chooseAnother: "Choose another file",
+    causes: {
+      notAnExport: "It isn’t a Wingtrace export. Choose the .json file that Export all data saved.",
+      newerVersion: "It comes from a newer version of Wingtrace. Update the app, then try again.",
+      truncated: "The file is incomplete: its end is missing. Copy or export it again.",
+      malformedJson: "The file is damaged: part of it isn’t valid JSON. Copy or export it again.",
+      invalidField: "The file is damaged: %{fieldPath} is missing or not valid.",
+      fileTooLarge: "The file is larger than the %{maxGigabytes} GB limit.",
+      nestingTooDeep: "The file has data nested more than %{maxDepth} levels deep.",
+      stringTooLong: "The file has a text longer than %{maxLength} characters.",
+      recordTooLarge: "The file has an entry that is too large to read.",
+      unknown:
+        "The file couldn’t be read, or its data couldn’t be saved. Check that your phone has free storage, then try again.",
+    },
+  },
+  erase: {
+    title: "Clear all data",
+    subtitle: "Delete every flight and note",
+    dialogTitle: "Clear all data?",
+    message:
+      "This deletes every flight, note and draft on this phone and resets your settings. It can’t be undone. Files that you exported are kept.",
+    confirmationWord: "DELETE",
+    fieldLabel: "Type %{word} to confirm",
+    confirm: "Clear everything",
+    progress: "Clearing your data",
+    done: "All data cleared",
+    failed: "Some data couldn’t be cleared. Please try again.",
+  },
+  activeFlight: {
+    title: "Stop your recording first",
+    restoreMessage: "You can restore an export once the flight in progress has ended.",
+    eraseMessage: "You can clear your data once the flight in progress has ended.",
+    open: "Go to the flight",
+  },
+};
