@@ -3,7 +3,7 @@ import { Share } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import { deviceShare } from "@/services/device/share";
 import { storedFiles } from "@/test/services/device/mocks/expoFileSystem";
-import { setPlatform } from "@/test/services/device/mocks/platform";
+import { createDeferred, setPlatform } from "@/test/services/device/mocks/platform";
 
 jest.mock("expo-file-system", () => require("@/test/services/device/mocks/expoFileSystem"));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
@@ -36,6 +36,13 @@ test("iOS shares the image with the message", async () => {
   await deviceShare.shareView(VIEW, MESSAGE);
 
   expect(Share.share).toHaveBeenLastCalledWith({ message: MESSAGE, url: getImageUri() });
+});
+
+test("iOS resolves even if the share sheet never reports an outcome", async () => {
+  setPlatform("ios");
+  jest.mocked(Share.share).mockReturnValue(createDeferred().promise);
+
+  await expect(deviceShare.shareView(VIEW, MESSAGE)).resolves.toBeUndefined();
 });
 
 test("Android shares the image through expo-sharing", async () => {
