@@ -18,6 +18,8 @@ export interface Palette {
   accentSurface: string;
   successSurface: string;
   cautionSurface: string;
+  /** Behind the part of a text that matches a search. */
+  searchMatch: string;
   backdrop: string;
   shadow: string;
   sea: string;
@@ -41,6 +43,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     accentSurface: "#e9f4fd",
     successSurface: "#e9f6ea",
     cautionSurface: "#fff5e0",
+    searchMatch: "#ffe08a",
     backdrop: "#09101780",
     shadow: "#09101733",
     sea: "#d9ecfa",
@@ -70,6 +73,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     accentSurface: "#112a3e",
     successSurface: "#13281f",
     cautionSurface: "#272110",
+    searchMatch: "#6b5212",
     backdrop: "#000000a6",
     shadow: "#00000080",
     sea: "#0b1c2b",

@@ -22,7 +22,7 @@ const ASCII_SPELLINGS: Record<string, string> = {
 // Hermes calls the operating system for each normalization and case conversion.
 const foldedByCodePoint = new Map<string, string>();
 
-function foldCodePoint(codePoint: string): string {
+export function foldCodePoint(codePoint: string): string {
   let folded = foldedByCodePoint.get(codePoint);
   if (folded === undefined) {
     const base = codePoint.normalize("NFKD").replace(OPTIONAL_MARK_PATTERN, "");

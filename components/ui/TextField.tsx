@@ -1,25 +1,25 @@
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { TextInput, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { CharacterCounter } from "@/components/ui/CharacterCounter";
 import { RADIUS, SPACE } from "@/constants/layout";
 import { TEXT_VARIANTS } from "@/constants/typography";
 import { createStyleHook, usePalette } from "@/hooks/usePalette";
-import { translate } from "@/i18n/translate";
 
 interface TextFieldProps
   extends Omit<ComponentProps<typeof TextInput>, "onBlur" | "onFocus" | "value"> {
   label: string;
   value: string;
   errorMessage?: string | null;
+  /** For a field that grows until its label scrolls away, and shows its counter elsewhere. */
+  isCounterHidden?: boolean;
 }
-
-/** The counter appears once the text has reached this share of `maxLength`. */
-const COUNTER_THRESHOLD_RATIO = 0.8;
 
 export function TextField({
   label,
   value,
   errorMessage,
+  isCounterHidden = false,
   maxLength,
   style,
   ...inputProps
@@ -27,8 +27,6 @@ export function TextField({
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
-  const isNearLimit =
-    maxLength !== undefined && value.length >= maxLength * COUNTER_THRESHOLD_RATIO;
 
   return (
     <View style={styles.field}>
@@ -36,11 +34,9 @@ export function TextField({
         <AppText aria-hidden style={styles.label} tone="secondaryText" variant="label">
           {label}
         </AppText>
-        {isNearLimit ? (
-          <AppText tone={value.length < maxLength ? "secondaryText" : "caution"} variant="label">
-            {translate("common.characterCount", { length: value.length, maxLength })}
-          </AppText>
-        ) : null}
+        {maxLength === undefined || isCounterHidden ? null : (
+          <CharacterCounter length={value.length} maxLength={maxLength} />
+        )}
       </View>
       <TextInput
         aria-label={label}
