@@ -41,7 +41,7 @@ function formatSummaryLine(flight: Flight, formatter: Formatter): string {
 export function ShareSheet({ flight, dna, isOpen, onClose }: ShareSheetProps): ReactNode {
   const { share } = useServices();
   const formatter = useFormatter();
-  const cardRef = useRef<ViewInstance>(null);
+  const cardRef = useRef<ViewInstance | null>(null);
   const sharing = useMutation({
     mutationFn: (card: ViewInstance) => share.shareView(card, formatSummaryLine(flight, formatter)),
     onSuccess: () => onClose(),
