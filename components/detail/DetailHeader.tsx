@@ -6,6 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ListRow, RowGroup } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useGpxExport } from "@/hooks/useGpxExport";
 import { translate } from "@/i18n/translate";
 import type { Flight } from "@/types/flight";
 
@@ -20,6 +21,7 @@ interface DetailHeaderProps {
 
 export function DetailHeader({ flight, onShare, onDeleteRequest }: DetailHeaderProps): ReactNode {
   const { formatDate, formatFlightTitle, formatTime } = useFormatter();
+  const exportGpx = useGpxExport();
   const { width, fontScale } = useWindowDimensions();
   const [openSheet, setOpenSheet] = useState<"menu" | "labels" | null>(null);
   const { startedAtMs, utcOffsetMin } = flight;
@@ -57,6 +59,16 @@ export function DetailHeader({ flight, onShare, onDeleteRequest }: DetailHeaderP
             icon="create"
             onPress={() => setOpenSheet("labels")}
             title={translate("detail.actions.editLabels")}
+          />
+          <ListRow
+            hue="green"
+            icon="download"
+            onPress={() => {
+              closeSheet();
+              exportGpx(flight);
+            }}
+            subtitle={translate("detail.actions.exportGpxHint")}
+            title={translate("detail.actions.exportGpx")}
           />
           <ListRow
             hue="red"
