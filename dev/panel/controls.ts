@@ -18,8 +18,14 @@ import {
 } from "@/dev/standIns/trackPlayer";
 import type { AppServices } from "@/recording/appServices";
 import { createSampleFixes, createSampleMotionSamples } from "@/telemetry/sampleFlight";
+import type { NoteContent } from "@/types/note";
 import type { FlightSetup } from "@/types/recording";
 import type { Fix } from "@/types/telemetry";
+
+export interface PlannedMoment {
+  elapsedS: number;
+  label: string | null;
+}
 
 /** Everything that the dev panel can do. Playwright calls the same functions. */
 export interface DevControls {
@@ -38,7 +44,12 @@ export interface DevControls {
   /** Ends the JavaScript runtime without warning, as the operating system does, and starts anew. */
   killAndRelaunch: () => void;
   /** Records `fixes`, or the sample track, from Begin to Stop and returns the flight's id. */
-  recordFlight: (setup?: Partial<FlightSetup>, fixes?: Fix[]) => Promise<string | null>;
+  recordFlight: (
+    setup?: Partial<FlightSetup>,
+    fixes?: Fix[],
+    moments?: PlannedMoment[]
+  ) => Promise<string | null>;
+  addNote: (content: NoteContent) => Promise<void>;
   getActivity: () => DeviceActivity;
   getDatabaseWriteCount: () => number;
   queryDatabase: (sql: string) => Promise<Record<string, SqlValue>[]>;
@@ -59,7 +70,7 @@ function loadFixes(fixes: Fix[]): void {
   loadTrack({ name: "Generated track", fixes });
 }
 
-export function createDevControls({ recorder }: AppServices): DevControls {
+export function createDevControls({ database, recorder }: AppServices): DevControls {
   return {
     loadSampleTrack,
     loadFixes,
@@ -74,15 +85,28 @@ export function createDevControls({ recorder }: AppServices): DevControls {
     setForeground: (isForeground) => useDeviceActivity.setState({ isForeground }),
     pressBackButton,
     killAndRelaunch: () => window.location.assign("/"),
-    async recordFlight(setup, fixes) {
+    async recordFlight(setup, fixes, moments = []) {
+      const startedAtMs = clock.getNowMs();
       await recorder.begin({ originLabel: null, destinationLabel: null, layout: "full", ...setup });
       if (fixes) {
         loadFixes(fixes);
       } else {
         loadSampleTrack();
       }
+      for (const { elapsedS, label } of moments) {
+        await advanceClock(startedAtMs + elapsedS * 1000 - clock.getNowMs());
+        const moment = recorder.captureMoment();
+        if (moment) {
+          await recorder.saveMoment({ ...moment, label });
+        }
+      }
       await playToEnd();
       return recorder.stop();
+    },
+    addNote(content) {
+      const nowMs = clock.getNowMs();
+      const id = crypto.randomUUID();
+      return database.notes.saveNote({ ...content, id, createdAtMs: nowMs, updatedAtMs: nowMs });
     },
     getActivity: useDeviceActivity.getState,
     getDatabaseWriteCount,
