@@ -1,11 +1,13 @@
-import { computeDistanceM } from "@/telemetry/geodesy";
-import {
-  GOOD_ACCURACY_M,
-  GPS_LOST_MS,
-  MAX_ACCURACY_M,
-  MAX_IMPLIED_SPEED_MPS,
-} from "@/telemetry/thresholds";
-import type { FlightSummary, Phase, PhaseSegment, SmoothnessTotals } from "@/types/flight";
+import { rateAccuracy } from "@/telemetry/fixRules";
+import { createFixValidator } from "@/telemetry/fixValidator";
+import { createPhaseDetector } from "@/telemetry/phases/phaseDetector";
+import { createPhaseTimeline } from "@/telemetry/phases/phaseTimeline";
+import { createSignalLog } from "@/telemetry/signalLog";
+import { computeAverageSmoothness, createSmoothnessMeter } from "@/telemetry/smoothnessMeter";
+import { GPS_LOST_MS } from "@/telemetry/thresholds";
+import { createTimelineClock } from "@/telemetry/timelineClock";
+import { type Analysis, createTrackAnalyzer } from "@/telemetry/trackAnalyzer";
+import type { FlightSummary, PhaseSegment, SmoothnessTotals } from "@/types/flight";
 import type {
   GpsQuality,
   LiveReadings,
@@ -31,117 +33,113 @@ export interface TelemetryEngine {
   summarize: (endTimeMs: number) => { summary: FlightSummary; segments: PhaseSegment[] };
 }
 
-function selectPhase(phase: Phase | null, speedMps: number, rateMps: number): Phase | null {
-  if (speedMps < 40) {
-    if (phase === "descent" || (phase === "landing" && speedMps > 25)) {
-      return "landing";
-    }
-    return speedMps >= 3 ? "taxi" : phase;
-  }
-  if (phase === "taxi") {
-    return rateMps > 2 ? "takeoff" : phase;
-  }
-  if (Math.abs(rateMps) > 2.5) {
-    return rateMps > 0 ? "climb" : "descent";
-  }
-  return phase === "climb" ? "cruise" : phase;
-}
-
 export function createTelemetryEngine(
   startedAtMs: number,
-  smoothnessTotals: SmoothnessTotals = { measuredDurationS: 0, weightedScoreSum: 0 }
+  smoothnessTotals?: SmoothnessTotals
 ): TelemetryEngine {
-  let last: TrackPoint | null = null;
-  let latestFix: RecordedFix | null = null;
-  let timeMs = startedAtMs;
-  let distanceM = 0;
-  let maxSpeedMps: number | null = null;
-  let maxAltitudeM: number | null = null;
-  let segments: PhaseSegment[] = [];
+  const clock = createTimelineClock(startedAtMs);
+  const validateFix = createFixValidator(clock, startedAtMs);
+  const signalLog = createSignalLog();
+  const detector = createPhaseDetector();
+  const analyzer = createTrackAnalyzer(detector);
+  const timeline = createPhaseTimeline(detector, signalLog);
+  const smoothness = createSmoothnessMeter(smoothnessTotals);
+  let latestPoint: TrackPoint | null = null;
+  let latestAnalysis: Analysis | null = null;
+  /** Outlasts a rejected first fix after Resume. */
+  let hasDatumChanged = false;
 
-  function addAcceptedPoint(point: TrackPoint): TrackSample {
-    const altitudeM = point.mslAltitudeM ?? point.altitudeM;
-    distanceM += last ? computeDistanceM(last, point) : 0;
-    last = point;
-    maxSpeedMps = Math.max(maxSpeedMps ?? 0, point.speedMps ?? 0);
-    maxAltitudeM = Math.max(maxAltitudeM ?? 0, altitudeM ?? 0);
-    const openPhase = segments.at(-1)?.phase ?? null;
-    const phase = selectPhase(openPhase, point.speedMps ?? 0, point.verticalRateMps ?? 0);
-    if (phase && phase !== openPhase) {
-      segments = [...closeSegments(point.timeMs), { phase, startMs: point.timeMs, endMs: null }];
-    }
-    const { latitudeDeg, longitudeDeg, speedMps } = point;
-    return { timeMs: point.timeMs, latitudeDeg, longitudeDeg, altitudeM, speedMps };
+  function logPoint(point: TrackPoint): void {
+    latestPoint = point;
+    hasDatumChanged ||= point.isAfterResume;
+    signalLog.addPoint(point);
   }
 
-  function closeSegments(endMs: number): PhaseSegment[] {
-    return segments.map((segment) => ({ ...segment, endMs: segment.endMs ?? endMs }));
+  function analyzePoint(point: TrackPoint): Analysis {
+    latestAnalysis = analyzer.addPoint(point, hasDatumChanged);
+    hasDatumChanged = false;
+    return latestAnalysis;
   }
 
-  function getGpsQuality(clockMs: number): GpsQuality {
-    if (!latestFix) {
+  function getGpsQuality(timeMs: number, isStale: boolean): GpsQuality {
+    if (!latestPoint) {
       return "searching";
     }
-    if (clockMs - latestFix.receivedMs >= GPS_LOST_MS) {
+    if (timeMs - clock.getLatestArrivalMs() >= GPS_LOST_MS) {
       return "lost";
     }
-    const accuracyM = latestFix.accuracyM ?? Number.POSITIVE_INFINITY;
-    if (accuracyM > MAX_ACCURACY_M) {
-      return "poor";
-    }
-    return accuracyM > GOOD_ACCURACY_M ? "fair" : "good";
+    // Fixes that keep being rejected are no good signal, whatever accuracy they claim.
+    return isStale && !latestPoint.isAccepted ? "poor" : rateAccuracy(latestPoint.accuracyM);
+  }
+
+  function getReadings(clockMs: number): LiveReadings {
+    const timeMs = clock.convertClockTime(clockMs);
+    const sample = latestAnalysis?.sample;
+    const isStale = sample !== undefined && timeMs - sample.timeMs >= GPS_LOST_MS;
+    return {
+      timeMs,
+      elapsedS: (timeMs - startedAtMs) / 1000,
+      gpsQuality: getGpsQuality(timeMs, isStale),
+      accuracyM: latestPoint?.accuracyM ?? null,
+      acceptedFixAgeS: sample ? (timeMs - sample.timeMs) / 1000 : null,
+      isStale,
+      position: sample
+        ? { latitudeDeg: sample.latitudeDeg, longitudeDeg: sample.longitudeDeg }
+        : null,
+      speedMps: sample?.speedMps ?? null,
+      altitudeM: sample?.altitudeM ?? null,
+      headingDeg: latestAnalysis?.headingDeg ?? null,
+      verticalRateMps: latestAnalysis?.verticalRateMps ?? null,
+      distanceM: analyzer.getDistanceM(),
+      smoothness: smoothness.getScore(clockMs),
+      ...timeline.getPhaseReadings(timeMs),
+      landedAtMs: detector.getLandedAtMs(),
+      arrivedAtMs: analyzer.getArrivedAtMs(),
+    };
+  }
+
+  function buildSummary(endTimeMs: number): FlightSummary {
+    const durationMs = Math.max(endTimeMs - startedAtMs, 0);
+    const airTimeMs = detector.getAirTimeMs(endTimeMs);
+    const coveredMs = Math.min(signalLog.getCoveredMs(endTimeMs), durationMs);
+    return {
+      durationS: Math.round(durationMs / 1000),
+      airTimeS: airTimeMs === null ? null : Math.round(airTimeMs / 1000),
+      distanceM: analyzer.getDistanceM(),
+      maxSpeedMps: analyzer.getMaxSpeedMps(),
+      maxAltitudeM: analyzer.getMaxAltitudeM(),
+      avgSmoothness: computeAverageSmoothness(smoothness.getTotals()),
+      gpsCoverageRatio: durationMs > 0 ? coveredMs / durationMs : 0,
+    };
   }
 
   return {
-    addAcceptedPoint,
+    getReadings,
+    addMotionSample: smoothness.addSample,
+    getSmoothnessTotals: smoothness.getTotals,
+    toTimelineMs: clock.convertClockTime,
+    getSegments: (clockMs) => timeline.getLiveSegments(clock.convertClockTime(clockMs)),
+
     addFix(fix) {
-      latestFix = fix;
-      const intervalS = last ? (fix.fixTimeMs - last.fixTimeMs) / 1000 : 1;
-      const isAccepted =
-        (fix.accuracyM ?? Number.POSITIVE_INFINITY) <= MAX_ACCURACY_M &&
-        intervalS > 0 &&
-        (!last || computeDistanceM(last, fix) <= MAX_IMPLIED_SPEED_MPS * intervalS);
-      timeMs = Math.max(timeMs, fix.fixTimeMs);
-      const verticalRateMps =
-        isAccepted && last ? ((fix.altitudeM ?? 0) - (last.altitudeM ?? 0)) / intervalS : null;
-      const point = { ...fix, timeMs, isAccepted, verticalRateMps };
-      return { point, sample: isAccepted ? addAcceptedPoint(point) : null };
+      const point = validateFix(fix);
+      logPoint(point);
+      if (!point.isAccepted) {
+        return { point, sample: null };
+      }
+      const { sample, verticalRateMps } = analyzePoint(point);
+      point.verticalRateMps = verticalRateMps;
+      return { point, sample };
     },
-    addMotionSample: () => undefined,
-    getSmoothnessTotals: () => smoothnessTotals,
-    toTimelineMs: (clockMs) => Math.max(clockMs, timeMs),
-    getReadings: (clockMs) => ({
-      timeMs: clockMs,
-      elapsedS: (clockMs - startedAtMs) / 1000,
-      gpsQuality: getGpsQuality(clockMs),
-      accuracyM: latestFix?.accuracyM ?? null,
-      acceptedFixAgeS: last && (clockMs - last.timeMs) / 1000,
-      isStale: last !== null && clockMs - last.timeMs >= GPS_LOST_MS,
-      position: last && { latitudeDeg: last.latitudeDeg, longitudeDeg: last.longitudeDeg },
-      speedMps: last?.speedMps ?? null,
-      altitudeM: last?.altitudeM ?? null,
-      headingDeg: last?.headingDeg ?? null,
-      verticalRateMps: last?.verticalRateMps ?? null,
-      distanceM,
-      smoothness: null,
-      phase: segments.at(-1)?.phase ?? null,
-      phaseStartMs: segments.at(-1)?.startMs ?? null,
-      lastKnownPhase: segments.at(-1)?.phase ?? null,
-      landedAtMs: null,
-      arrivedAtMs: null,
-    }),
-    getSegments: () => segments,
+
+    addAcceptedPoint(point) {
+      clock.advanceTo(point.timeMs);
+      logPoint(point);
+      return analyzePoint(point).sample;
+    },
+
     summarize: (endTimeMs) => ({
-      summary: {
-        durationS: Math.round((endTimeMs - startedAtMs) / 1000),
-        airTimeS: null,
-        distanceM,
-        maxSpeedMps,
-        maxAltitudeM,
-        avgSmoothness: null,
-        gpsCoverageRatio: 0,
-      },
-      segments: closeSegments(endTimeMs),
+      summary: buildSummary(endTimeMs),
+      segments: timeline.buildSavedSegments(endTimeMs),
     }),
   };
 }

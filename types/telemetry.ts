@@ -34,6 +34,8 @@ export interface TrackSample extends Position {
   /** The displayed altitude: above mean sea level where known. */
   altitudeM: number | null;
   speedMps: number | null;
+  /** True when the positions of all earlier samples turned out to be wrong. */
+  isRelocation?: boolean;
 }
 
 export interface MotionSample {

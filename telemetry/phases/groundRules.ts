@@ -1,0 +1,106 @@
+import {
+  type ConditionRun,
+  getDurationMs,
+  getHeightGainM,
+  type Observation,
+} from "@/telemetry/phases/condition";
+import type { Evidence } from "@/telemetry/phases/evidence";
+import { isFlightLeg } from "@/telemetry/phases/gapFlight";
+import {
+  CONFIRMATION_MS,
+  FIRST_FLIGHT_EVIDENCE,
+  FLYING_SPEED_MPS,
+  GPS_LOST_MS,
+  LANDING_DURATION_MS,
+  LANDING_WITHOUT_DESCENT_MS,
+  LATER_FLIGHT_EVIDENCE,
+  MAX_TAXI_SPEED_MPS,
+  MIN_LIFTOFF_HEIGHT_M,
+  MIN_LIFTOFF_SPEED_MPS,
+  ROLLOUT_MS,
+  TAKEOFF_RATE_MPS,
+  TAXI_DURATION_MS,
+} from "@/telemetry/thresholds";
+import type { Phase } from "@/types/flight";
+
+function getRunHeightM(run: ConditionRun | null): number {
+  return run ? getHeightGainM(run.first.altitudeM, run.last) : 0;
+}
+
+/** Returns the start of the first taxi, or null. */
+export function findFirstTaxiStartMs({ taxiing }: Evidence): number | null {
+  return taxiing && getDurationMs(taxiing) >= TAXI_DURATION_MS ? taxiing.first.timeMs : null;
+}
+
+/** Returns the start of the taxi that follows a landing, or null. */
+export function findTaxiInStartMs(
+  { taxiing, slow }: Evidence,
+  { speedMps }: Observation
+): number | null {
+  const hasLeftRunway =
+    speedMps !== null &&
+    speedMps <= MAX_TAXI_SPEED_MPS &&
+    getDurationMs(slow) >= LANDING_DURATION_MS;
+  return hasLeftRunway ? ((taxiing ?? slow)?.first.timeMs ?? null) : null;
+}
+
+/** A train can also be fast and rising, but does not gain both speed and height this quickly. */
+function isLiftingOff({ before, last }: ConditionRun, rising: ConditionRun | null): boolean {
+  if (!(before && rising)) {
+    return false;
+  }
+  const heightM = getHeightGainM(before.altitudeM ?? rising.first.altitudeM, rising.last);
+  return (
+    heightM >= MIN_LIFTOFF_HEIGHT_M &&
+    heightM > (TAKEOFF_RATE_MPS * (last.timeMs - before.timeMs)) / 1000 &&
+    (last.speedMps ?? 0) >= MIN_LIFTOFF_SPEED_MPS
+  );
+}
+
+/** True when `run` began after a signal gap that took the phone from the ground to far away. */
+export function followsHiddenTakeoff(run: ConditionRun | null, landedAtMs: number | null): boolean {
+  if (!run?.before || getDurationMs(run) < CONFIRMATION_MS) {
+    return false;
+  }
+  const { before, first, last } = run;
+  return (
+    (landedAtMs === null || before.timeMs >= landedAtMs) &&
+    isFlightLeg(before, first) &&
+    isFlightLeg(before, last)
+  );
+}
+
+export function isFlying(evidence: Evidence, landedAtMs: number | null): boolean {
+  const { fast, rising } = evidence;
+
+  const { speedDurationMs, heightM } =
+    landedAtMs === null ? FIRST_FLIGHT_EVIDENCE : LATER_FLIGHT_EVIDENCE;
+  if (!fast || getDurationMs(fast) < speedDurationMs) {
+    return false;
+  }
+  return (
+    isLiftingOff(fast, rising) ||
+    getDurationMs(evidence.fasterThanTrain) >= speedDurationMs ||
+    getRunHeightM(rising) >= heightM ||
+    getRunHeightM(evidence.descending) <= -heightM ||
+    followsHiddenTakeoff(fast, landedAtMs)
+  );
+}
+
+export function hasLanded(
+  phase: Phase | null,
+  { slow }: Evidence,
+  { speedMps, verticalRateMps }: Observation
+): boolean {
+  const isSlow = speedMps !== null && speedMps < FLYING_SPEED_MPS;
+  // A light aircraft, or one in a strong headwind, is this slow while it climbs or descends.
+  const isLevel = Math.abs(verticalRateMps ?? 0) <= TAKEOFF_RATE_MPS;
+  const requiredMs = phase === "descent" ? CONFIRMATION_MS : LANDING_WITHOUT_DESCENT_MS;
+  return isSlow && isLevel && getDurationMs(slow) >= requiredMs;
+}
+
+/** A landing begins at touchdown, unless that was in a signal gap. */
+export function getLandingStartMs({ before, first }: ConditionRun): number {
+  const isRolloutSeen = before !== null && first.timeMs - before.timeMs < GPS_LOST_MS;
+  return first.timeMs - (isRolloutSeen ? ROLLOUT_MS : 0);
+}

@@ -1,0 +1,87 @@
+import { createAltitudeEstimator } from "@/telemetry/altitudeEstimator";
+import { type ArrivalDetector, createArrivalDetector } from "@/telemetry/arrivalDetector";
+import { createOdometer } from "@/telemetry/odometer";
+import { createPeakTracker } from "@/telemetry/peakTracker";
+import type { Observation } from "@/telemetry/phases/condition";
+import type { PhaseDetector } from "@/telemetry/phases/phaseDetector";
+import { MAX_RELOCATION_DISTANCE_M } from "@/telemetry/thresholds";
+import { createVelocityEstimator } from "@/telemetry/velocityEstimator";
+import type { TrackPoint, TrackSample } from "@/types/telemetry";
+
+export interface Analysis {
+  sample: TrackSample;
+  headingDeg: number | null;
+  verticalRateMps: number | null;
+}
+
+/** Filters the accepted points, derives their values and passes them to phase detection. */
+export interface TrackAnalyzer {
+  addPoint: (point: TrackPoint, hasDatumChanged: boolean) => Analysis;
+  getDistanceM: () => number;
+  getMaxSpeedMps: () => number | null;
+  getMaxAltitudeM: () => number | null;
+  getArrivedAtMs: () => number | null;
+}
+
+export function createTrackAnalyzer(detector: PhaseDetector): TrackAnalyzer {
+  const odometer = createOdometer();
+  const estimateVelocity = createVelocityEstimator();
+  const estimateAltitude = createAltitudeEstimator();
+  const speedPeak = createPeakTracker();
+  const altitudePeak = createPeakTracker();
+  let arrival: ArrivalDetector | null = null;
+
+  function detectArrival(observation: Observation): void {
+    const landedAtMs = detector.getLandedAtMs();
+    if (landedAtMs === null) {
+      return;
+    }
+    if (arrival?.landedAtMs !== landedAtMs) {
+      arrival = createArrivalDetector(landedAtMs, observation);
+    }
+    arrival.addObservation(observation);
+  }
+
+  function addPoint(point: TrackPoint, hasDatumChanged: boolean): Analysis {
+    const { timeMs } = point;
+    const isAirborne = detector.isAirborne();
+    const legKind = odometer.addPoint(point, isAirborne);
+    const { latitudeDeg, longitudeDeg } = (legKind === "offRoute" && odometer.getAnchor()) || point;
+    const velocity = estimateVelocity(point, legKind === "jump");
+    const altitude = estimateAltitude(point, velocity.displayedSpeedMps, hasDatumChanged);
+    const observation: Observation = {
+      timeMs,
+      latitudeDeg,
+      longitudeDeg,
+      speedMps: velocity.speedMps,
+      altitudeM: altitude.altitudeM,
+      verticalRateMps: altitude.verticalRateMps,
+      verticalRateTimeMs: altitude.verticalRateTimeMs,
+    };
+    detector.addObservation(observation);
+    detectArrival(observation);
+    speedPeak.addValue(velocity.recordSpeedMps, timeMs, isAirborne);
+    altitudePeak.addValue(observation.altitudeM, timeMs, isAirborne);
+    return {
+      sample: {
+        timeMs,
+        latitudeDeg,
+        longitudeDeg,
+        altitudeM: altitude.displayedAltitudeM,
+        speedMps: velocity.displayedSpeedMps,
+        isRelocation: legKind === "jump" && odometer.getDistanceM() < MAX_RELOCATION_DISTANCE_M,
+      },
+      headingDeg: velocity.headingDeg,
+      verticalRateMps: altitude.verticalRateMps,
+    };
+  }
+
+  return {
+    addPoint,
+    getDistanceM: odometer.getDistanceM,
+    getMaxSpeedMps: speedPeak.getPeak,
+    getMaxAltitudeM: altitudePeak.getPeak,
+    getArrivedAtMs: () =>
+      detector.getLandedAtMs() === null ? null : (arrival?.getArrivedAtMs() ?? null),
+  };
+}
