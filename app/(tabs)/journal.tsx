@@ -1,12 +1,6 @@
 import type { ReactNode } from "react";
-import { TabHeader } from "@/components/ui/Header";
-import { Screen } from "@/components/ui/Screen";
-import { translate } from "@/i18n/translate";
+import { JournalScreen } from "@/components/journal/JournalScreen";
 
 export default function JournalRoute(): ReactNode {
-  return (
-    <Screen isTab>
-      <TabHeader title={translate("common.tabs.journal")} />
-    </Screen>
-  );
+  return <JournalScreen />;
 }

@@ -1,1 +1,65 @@
-export const journal = {};
+export const journal = {
+  newNote: "New note",
+  search: "Search notes",
+  timings: { before: "Before", during: "During", after: "After" },
+  draft: "Unsaved draft",
+  blankDraft: "No text",
+  empty: {
+    title: "No notes yet",
+    message: "Keep what you want to remember from before, during or after a flight.",
+  },
+  noResults: {
+    title: "No matching notes",
+    message: "Search looks in every note’s title and text. Try a shorter word or another spelling.",
+  },
+  notFound: {
+    title: "This note isn’t here",
+    message: "It may have been deleted.",
+    action: "Go to Journal",
+  },
+  editor: {
+    editTitle: "Edit note",
+    title: "Title",
+    titlePlaceholder: "Give it a name",
+    body: "Note",
+    bodyPlaceholder: "What do you want to remember?",
+    timing: "When in the trip",
+    blank: "Write a title or a note first.",
+    saved: "Note saved",
+    draftFailed: "Your phone couldn’t keep a draft of this",
+    restored: {
+      title: "Your unsaved writing is back",
+      message: "Wingtrace closed before you saved it. Save to keep it in your journal.",
+    },
+    continueDraft: "Continue your unsaved draft",
+  },
+  unsaved: {
+    title: "Save your changes?",
+    message: "This note has changes that aren’t in your journal yet.",
+    discardFailed: "The draft couldn’t be removed, so it’s still in your journal.",
+  },
+  delete: {
+    action: "Delete note",
+    title: "Delete this note?",
+    message: "It will be removed from this phone. This can’t be undone.",
+    done: "Note deleted",
+    failed: "The note couldn’t be deleted. Please try again.",
+  },
+  flightPicker: {
+    label: "Flight",
+    title: "Link a flight",
+    search: "Search by place or date",
+    none: "No flight",
+    noneHint: "Linking one is optional",
+    linked: "Linked flight",
+    recording: "Recording now",
+    empty: {
+      title: "No flights yet",
+      message: "Once you’ve recorded a flight, you can link this note to it.",
+    },
+    noResults: {
+      title: "No matching flights",
+      message: "Try a city, an airport, a month or a year.",
+    },
+  },
+};
