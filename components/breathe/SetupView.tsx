@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import type { BreathingPlan } from "@/breathing/session";
+import { HapticsRow } from "@/components/breathe/HapticsRow";
+import { PatternPicker } from "@/components/breathe/PatternPicker";
+import { RestingCircle } from "@/components/breathe/RestingCircle";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ScreenFooter, ScreenScrollView } from "@/components/ui/Screen";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { showSaveFailure } from "@/components/ui/toast";
+import { SPACE } from "@/constants/layout";
+import { translate } from "@/i18n/translate";
+import { updateSettings, useSettings } from "@/store/settingsStore";
+import { BREATHING_MINUTES, type Settings } from "@/types/settings";
+
+function rememberChoice(changes: Partial<Settings>): void {
+  updateSettings(changes).catch(showSaveFailure);
+}
+
+export function SetupView({ onStart }: { onStart: (plan: BreathingPlan) => void }): ReactNode {
+  const pattern = useSettings((settings) => settings.lastPattern);
+  const minutes = useSettings((settings) => settings.lastMinutes);
+  const hasHaptics = useSettings((settings) => settings.haptics);
+  return (
+    <>
+      <ScreenScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={{ paddingBottom: SPACE.sm }}
+      >
+        <RestingCircle icon="leaf" />
+        <PatternPicker
+          onChange={(lastPattern) => rememberChoice({ lastPattern })}
+          selectedPattern={pattern}
+        />
+        <SegmentedControl
+          getValueLabel={(value) => translate("units.duration.minutes", { minutes: value })}
+          label={translate("breathe.length")}
+          onChange={(lastMinutes) => rememberChoice({ lastMinutes })}
+          selectedValue={minutes}
+          values={BREATHING_MINUTES}
+        />
+        <HapticsRow isEnabled={hasHaptics} onChange={(haptics) => rememberChoice({ haptics })} />
+        <AppText isCentered tone="secondaryText" variant="caption">
+          {translate("breathe.advice")}
+        </AppText>
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          hue="teal"
+          icon="play"
+          label={translate("breathe.start")}
+          onPress={() => onStart({ pattern, minutes, hasHaptics })}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
