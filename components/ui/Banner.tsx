@@ -12,6 +12,8 @@ interface BannerProps {
   icon?: IconName;
   /** An action below the message. */
   children?: ReactNode;
+  /** An icon button at the trailing edge. */
+  trailing?: ReactNode;
 }
 
 const BORDER_ALPHA_HEX = "59";
@@ -22,6 +24,7 @@ export function Banner({
   tone = "accent",
   icon = "information-circle",
   children,
+  trailing,
 }: BannerProps): ReactNode {
   const palette = usePalette();
   const toneStyle = {
@@ -40,6 +43,7 @@ export function Banner({
         ) : null}
         {children}
       </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }
@@ -54,4 +58,5 @@ const styles = StyleSheet.create({
     padding: SPACE.md,
   },
   texts: { flex: 1, gap: 2 },
+  trailing: { margin: -SPACE.sm },
 });

@@ -7,9 +7,11 @@ interface ProgressBarProps {
   /** Spoken by screen readers. */
   label: string;
   progressRatio: number;
+  /** Replaces the palette colors, for a bar on a hue. */
+  colors?: { fill: string; track: string };
 }
 
-export function ProgressBar({ label, progressRatio }: ProgressBarProps): ReactNode {
+export function ProgressBar({ label, progressRatio, colors }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const percent = Math.round(100 * progressRatio);
   return (
@@ -20,9 +22,11 @@ export function ProgressBar({ label, progressRatio }: ProgressBarProps): ReactNo
       aria-valuemin={0}
       aria-valuenow={percent}
       role="progressbar"
-      style={styles.track}
+      style={[styles.track, colors && { backgroundColor: colors.track }]}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <View
+        style={[styles.fill, { width: `${percent}%` }, colors && { backgroundColor: colors.fill }]}
+      />
     </View>
   );
 }

@@ -11,6 +11,12 @@ interface ReadoutProps extends Measurement {
   style?: ViewProps["style"];
 }
 
+/** Returns what a screen reader says for a readout. */
+export function describeReadout(label: string, measurement: Measurement): string {
+  const isMissing = measurement.value === MISSING_VALUE;
+  return `${label}: ${isMissing ? translate("common.notMeasured") : joinMeasurement(measurement)}`;
+}
+
 /** A heavy numeral with its unit, under an uppercase label. Screen readers get one element. */
 export function Readout({
   label,
@@ -21,11 +27,8 @@ export function Readout({
   style,
 }: ReadoutProps): ReactNode {
   const isMissing = value === MISSING_VALUE;
-  const spokenValue = isMissing
-    ? translate("common.notMeasured")
-    : joinMeasurement({ value, unit });
   return (
-    <View accessible aria-label={`${label}: ${spokenValue}`} style={style}>
+    <View accessible aria-label={describeReadout(label, { value, unit })} style={style}>
       <AppText tone="secondaryText" variant="label">
         {label}
       </AppText>
