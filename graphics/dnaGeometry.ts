@@ -19,6 +19,7 @@ const MOMENT_RADIUS = 4.5;
 
 /** A lower flight gets shorter rays instead of being stretched to fill the disc. */
 const MIN_FULL_ALTITUDE_M = 9000;
+const MIN_VISIBLE_ALTITUDE_M = 600;
 const FULL_SPEED_MPS = 320;
 
 const RAY_STYLES = [
@@ -85,14 +86,19 @@ function listRingArcs({ phaseSpans }: FlightDna): RingArc[] {
 function getRayLengths(dna: FlightDna, rayCount: number, petalCount: number): (number | null)[] {
   const altitudesM = dna.altitudeProfileM.filter((altitudeM) => altitudeM !== null);
   const fullAltitudeM = Math.max(MIN_FULL_ALTITUDE_M, ...altitudesM);
+  const hasVisibleAltitude = altitudesM.some((altitudeM) => altitudeM > MIN_VISIBLE_ALTITUDE_M);
+  const samplesPerRay = dna.altitudeProfileM.length / rayCount;
   return Array.from({ length: rayCount }, (_value, index) => {
-    const turnRatio = (index + 0.5) / rayCount;
-    if (altitudesM.length === 0) {
-      // With no altitude at all, the rays form a rosette.
-      return 0.6 + 0.4 * Math.cos(turnRatio * 2 * Math.PI * petalCount);
+    if (!hasVisibleAltitude) {
+      // With no altitude to show, the rays form a rosette.
+      return 0.6 + 0.4 * Math.cos((index / rayCount) * 2 * Math.PI * petalCount);
     }
-    const altitudeM = dna.altitudeProfileM[Math.floor(turnRatio * dna.altitudeProfileM.length)];
-    return typeof altitudeM === "number" ? clamp(altitudeM / fullAltitudeM, 0, 1) : null;
+    const rayAltitudesM = dna.altitudeProfileM
+      .slice(index * samplesPerRay, (index + 1) * samplesPerRay)
+      .filter((altitudeM) => altitudeM !== null);
+    return rayAltitudesM.length > 0
+      ? clamp(Math.max(...rayAltitudesM) / fullAltitudeM, 0, 1)
+      : null;
   });
 }
 

@@ -1,5 +1,7 @@
 import { clamp, interpolate } from "@/graphics/math";
-import type { Moment } from "@/types/flight";
+import { getPhaseAt, type PhaseSpan } from "@/graphics/phaseSpans";
+import { getProfileReading, type ProfileReading } from "@/graphics/series";
+import type { Moment, Phase } from "@/types/flight";
 import type { ProfilePoint, TimeRange } from "@/types/graphics";
 
 const SNAP_DISTANCE_PX = 6;
@@ -7,6 +9,30 @@ const SNAP_DISTANCE_PX = 6;
 const STEP_COUNT = 20;
 
 type MomentTime = Pick<Moment, "timeMs">;
+
+export interface FlightCursor {
+  timeMs: number;
+  reading: ProfileReading;
+  /** "unknown" in a gap, and null before the first movement. */
+  phase: Phase | null;
+  moment: Moment | null;
+}
+
+export function getCursor(
+  timeMs: number,
+  profile: readonly ProfilePoint[],
+  spans: readonly PhaseSpan[],
+  moments: readonly Moment[]
+): FlightCursor {
+  const reading = getProfileReading(profile, timeMs);
+  const isMeasured = reading.altitudeM !== null || reading.speedMps !== null;
+  return {
+    timeMs,
+    reading,
+    phase: isMeasured ? getPhaseAt(spans, timeMs) : "unknown",
+    moment: moments.find((moment) => moment.timeMs === timeMs) ?? null,
+  };
+}
 
 /** The cursor starts at the first moment, or else at the flight's highest point. */
 export function getInitialCursorMs(

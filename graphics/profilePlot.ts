@@ -1,5 +1,6 @@
-import { type ScaleLinear, scaleLinear } from "d3-scale";
+import { scaleLinear } from "d3-scale";
 import { area } from "d3-shape";
+import { interpolate } from "@/graphics/math";
 import {
   formatRuns,
   joinPathsByPhase,
@@ -8,14 +9,14 @@ import {
   splitIntoRuns,
 } from "@/graphics/phaseRuns";
 import type { PhaseSpan } from "@/graphics/phaseSpans";
-import type { ProfileReading } from "@/graphics/series";
+import { locateTime, type ProfileReading } from "@/graphics/series";
 import type { PhasePath, Point, ProfilePoint, Size, TimeRange } from "@/types/graphics";
 
 export type ProfileQuantity = keyof ProfileReading;
 
 /** The axis reaches at least this value, so that receiver noise on the ground stays flat. */
 const MIN_AXIS_MAX: Record<ProfileQuantity, number> = { altitudeM: 300, speedMps: 10 };
-const ROUND_MULTIPLES = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
+const ROUND_MULTIPLES = [1, 1.2, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 10];
 
 export interface ProfilePlotOptions extends Size {
   quantity: ProfileQuantity;
@@ -30,8 +31,9 @@ export interface ProfilePlot extends LinePaths, Size {
   areaPaths: PhasePath[];
   /** In SI units, from zero upward. */
   tickValues: number[];
-  getX: ScaleLinear<number, number>;
-  getY: ScaleLinear<number, number>;
+  getY: (value: number) => number;
+  /** Returns the point of the line at a time, also where the line is dashed. */
+  getPointAt: (timeMs: number) => Point;
 }
 
 function roundUp(value: number): number {
@@ -77,7 +79,11 @@ export function buildProfilePlot(
       (run) => formatArea(run.points)
     ),
     tickValues: Array.from({ length: tickIntervalCount + 1 }, (_value, index) => index * tickStep),
-    getX,
     getY,
+    getPointAt(timeMs) {
+      const location = locateTime(points, timeMs);
+      const y = location ? interpolate(location.previous.y, location.next.y, location.ratio) : 0;
+      return { x: getX(timeMs), y };
+    },
   };
 }

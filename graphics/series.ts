@@ -33,8 +33,9 @@ export function locateTime<Point extends SeriesPoint>(
 
 export type ProfileReading = Pick<ProfilePoint, "altitudeM" | "speedMps">;
 
-/** A fix still describes the flight this long before and after it. */
-const READING_VALIDITY_MS = 30_000;
+/** A fix stands for this much time on either side, or for the share that a chart cannot resolve. */
+const MIN_READING_VALIDITY_MS = 30_000;
+const READING_VALIDITY_RATIO = 0.008;
 
 function interpolateNullable(
   start: number | null,
@@ -59,7 +60,9 @@ export function getProfileReading(
   const { previous, next, ratio } = location;
   if (previous === next || next.isAfterGap) {
     const nearest = ratio < 0.5 ? previous : next;
-    return Math.abs(nearest.timeMs - timeMs) <= READING_VALIDITY_MS
+    const durationMs = (profile.at(-1)?.timeMs ?? 0) - (profile[0]?.timeMs ?? 0);
+    const validityMs = Math.max(MIN_READING_VALIDITY_MS, durationMs * READING_VALIDITY_RATIO);
+    return Math.abs(nearest.timeMs - timeMs) <= validityMs
       ? { altitudeM: nearest.altitudeM, speedMps: nearest.speedMps }
       : { altitudeM: null, speedMps: null };
   }

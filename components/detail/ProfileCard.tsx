@@ -7,8 +7,8 @@ import { Card } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
 import { SPACE } from "@/constants/layout";
 import type { FlightDetail } from "@/database/flightRepository";
-import { getPhaseAt, listKnownPhaseSpans } from "@/graphics/phaseSpans";
-import type { ProfileReading } from "@/graphics/series";
+import type { PhaseSpan } from "@/graphics/phaseSpans";
+import type { FlightCursor } from "@/graphics/profileCursor";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { usePalette } from "@/hooks/usePalette";
@@ -20,8 +20,9 @@ import { joinMeasurement, MISSING_VALUE } from "@/utils/measurementFormatter";
 interface ProfileCardProps {
   detail: FlightDetail;
   range: TimeRange;
-  cursorMs: number;
-  reading: ProfileReading;
+  spans: readonly PhaseSpan[];
+  cursor: FlightCursor;
+  cursorColor: string;
   onSelect: (timeMs: number) => void;
 }
 
@@ -48,22 +49,19 @@ function TimeAxis({ range, utcOffsetMin }: { range: TimeRange; utcOffsetMin: num
 }
 
 export function ProfileCard(props: ProfileCardProps): ReactNode {
-  const { detail, range, cursorMs, reading, onSelect } = props;
-  const { flight, segments, moments, graphics } = detail;
+  const { detail, range, spans, cursor, cursorColor, onSelect } = props;
+  const { timeMs: cursorMs, reading, phase, moment } = cursor;
+  const { flight, moments, graphics } = detail;
   const palette = usePalette();
   const { formatAltitude, formatSpeed, formatTime } = useFormatter();
   const [size, handleLayout] = useLayoutSize();
   const plotWidth = size ? size.width - AXIS_WIDTH : 0;
 
-  const spans = listKnownPhaseSpans(segments, range.endMs);
-  const isMeasured = reading.altitudeM !== null || reading.speedMps !== null;
-  const phase = isMeasured ? getPhaseAt(spans, cursorMs) : "unknown";
-  const moment = moments.find(({ timeMs }) => timeMs === cursorMs);
   const time = formatTime(cursorMs, flight.utcOffsetMin);
   const title = moment ? `${time} · ${moment.label ?? translate("detail.moments.untitled")}` : time;
   const altitude = joinMeasurement(formatAltitude(reading.altitudeM));
   const speed = joinMeasurement(formatSpeed(reading.speedMps));
-  const panelProps = { profile: graphics.profile, range, spans, cursorMs, plotWidth };
+  const panelProps = { profile: graphics.profile, range, spans, cursorMs, cursorColor, plotWidth };
 
   return (
     <Card style={styles.card}>

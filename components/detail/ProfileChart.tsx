@@ -4,13 +4,11 @@ import { MomentMarkers } from "@/components/graphics/MomentMarkers";
 import { PhaseLine } from "@/components/graphics/PhasePaths";
 import { FONTS } from "@/constants/typography";
 import { roundTo } from "@/graphics/math";
-import type { ProfilePlot, ProfileQuantity } from "@/graphics/profilePlot";
-import { getProfileReading } from "@/graphics/series";
+import type { ProfilePlot } from "@/graphics/profilePlot";
 import { useFormatter } from "@/hooks/useFormatter";
 import { usePalette } from "@/hooks/usePalette";
 import { translate } from "@/i18n/translate";
 import type { Moment } from "@/types/flight";
-import type { ProfilePoint } from "@/types/graphics";
 
 /** Room around the plot for the markers and tick labels at its edges. */
 export const PLOT_INSET = 7;
@@ -20,19 +18,14 @@ interface ProfileChartProps {
   plot: ProfilePlot;
   axisWidth: number;
   unitFactor: number;
-  quantity: ProfileQuantity;
-  profile: readonly ProfilePoint[];
   moments?: readonly Moment[];
 }
 
 export function ProfileChart(props: ProfileChartProps): ReactNode {
-  const { plot, axisWidth, unitFactor, quantity, profile, moments } = props;
+  const { plot, axisWidth, unitFactor, moments } = props;
   const palette = usePalette();
   const { formatNumber } = useFormatter();
-  const momentPoints = (moments ?? []).map(({ timeMs }) => ({
-    x: plot.getX(timeMs),
-    y: plot.getY(getProfileReading(profile, timeMs)[quantity] ?? 0),
-  }));
+  const momentPoints = (moments ?? []).map(({ timeMs }) => plot.getPointAt(timeMs));
 
   function formatTick(siValue: number): string {
     const value = roundTo(siValue * unitFactor, 0);

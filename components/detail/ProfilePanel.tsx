@@ -4,17 +4,16 @@ import { PLOT_INSET, ProfileChart } from "@/components/detail/ProfileChart";
 import { AppText } from "@/components/ui/AppText";
 import { RADIUS, SPACE } from "@/constants/layout";
 import type { PhaseSpan } from "@/graphics/phaseSpans";
-import { buildProfilePlot, type ProfilePlot, type ProfileQuantity } from "@/graphics/profilePlot";
-import { getProfileReading } from "@/graphics/series";
+import { buildProfilePlot, type ProfileQuantity } from "@/graphics/profilePlot";
 import { createStyleHook } from "@/hooks/usePalette";
 import { translate } from "@/i18n/translate";
 import { useSettings } from "@/store/settingsStore";
 import type { Moment } from "@/types/flight";
-import type { ProfilePoint, TimeRange } from "@/types/graphics";
+import type { Point, ProfilePoint, TimeRange } from "@/types/graphics";
 import { convertAltitude, convertSpeed } from "@/utils/units";
 
 export const AXIS_WIDTH = 34;
-const CURSOR_DOT_SIZE = 12;
+const CURSOR_DOT_SIZE = 14;
 const PANEL_SHAPES = {
   altitudeM: { height: 84, tickIntervalCount: 2 },
   speedMps: { height: 36, tickIntervalCount: 1 },
@@ -28,12 +27,14 @@ interface ProfilePanelProps {
   range: TimeRange;
   plotWidth: number;
   cursorMs: number;
+  cursorColor: string;
   valueText: string;
 }
 
 /** One quantity over time, with its value at the cursor. Draws nothing if it was never measured. */
 export function ProfilePanel(props: ProfilePanelProps): ReactNode {
-  const { quantity, profile, spans, moments, range, plotWidth, cursorMs, valueText } = props;
+  const { quantity, profile, spans, moments, range, plotWidth } = props;
+  const { cursorMs, cursorColor, valueText } = props;
   const styles = useStyles();
   const unitFactor = useSettings(({ altUnit, speedUnit }) =>
     quantity === "altitudeM" ? convertAltitude(1, altUnit) : convertSpeed(1, speedUnit)
@@ -63,34 +64,22 @@ export function ProfilePanel(props: ProfilePanelProps): ReactNode {
           axisWidth={AXIS_WIDTH}
           moments={moments}
           plot={plot}
-          profile={profile}
-          quantity={quantity}
           unitFactor={unitFactor}
         />
-        <ProfileCursor
-          plot={plot}
-          timeMs={cursorMs}
-          value={getProfileReading(profile, cursorMs)[quantity]}
-        />
+        <ProfileCursor color={cursorColor} point={plot.getPointAt(cursorMs)} />
       </View>
     </View>
   );
 }
 
-interface ProfileCursorProps {
-  plot: ProfilePlot;
-  timeMs: number;
-  value: number | null;
-}
-
 /** Plain views, so that dragging redraws none of the chart. */
-function ProfileCursor({ plot, timeMs, value }: ProfileCursorProps): ReactNode {
+function ProfileCursor({ point, color }: { point: Point; color: string }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.cursor, { transform: [{ translateX: plot.getX(timeMs) }] }]}>
-      {value === null ? null : (
-        <View style={[styles.cursorDot, { transform: [{ translateY: plot.getY(value) }] }]} />
-      )}
+    <View style={[styles.cursor, { transform: [{ translateX: point.x }] }]}>
+      <View
+        style={[styles.cursorDot, { backgroundColor: color, transform: [{ translateY: point.y }] }]}
+      />
     </View>
   );
 }
@@ -99,12 +88,13 @@ const useStyles = createStyleHook((palette) => ({
   header: {
     alignItems: "baseline",
     columnGap: SPACE.sm,
+    marginTop: SPACE.xs,
     flexDirection: "row",
     justifyContent: "space-between",
   },
   cursor: {
     alignItems: "center",
-    backgroundColor: palette.text,
+    backgroundColor: palette.secondaryText,
     bottom: PLOT_INSET,
     left: AXIS_WIDTH - 0.5,
     position: "absolute",
@@ -112,7 +102,6 @@ const useStyles = createStyleHook((palette) => ({
     width: 1,
   },
   cursorDot: {
-    backgroundColor: palette.text,
     borderColor: palette.card,
     borderRadius: RADIUS.pill,
     borderWidth: 2,

@@ -2,11 +2,13 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { ProfileCard } from "@/components/detail/ProfileCard";
 import { RouteMap } from "@/components/graphics/RouteMap";
+import { MOMENT_MARKER } from "@/constants/colors";
 import { MAX_CONTENT_WIDTH } from "@/constants/layout";
 import type { FlightDetail } from "@/database/flightRepository";
 import { getPositionAt } from "@/graphics/map/route";
-import { getInitialCursorMs } from "@/graphics/profileCursor";
-import { getProfileReading } from "@/graphics/series";
+import { listKnownPhaseSpans } from "@/graphics/phaseSpans";
+import { getCursor, getInitialCursorMs } from "@/graphics/profileCursor";
+import { usePalette } from "@/hooks/usePalette";
 import type { TimeRange } from "@/types/graphics";
 
 const MAP_ASPECT_RATIO = 4 / 3;
@@ -30,6 +32,7 @@ export function RouteExplorer({
 }: RouteExplorerProps): ReactNode {
   const { flight, segments, moments, graphics } = detail;
   const { trace, profile } = graphics;
+  const palette = usePalette();
   const { width, height } = useWindowDimensions();
   const mapHeight = Math.round(
     Math.min(Math.min(width, MAX_CONTENT_WIDTH) / MAP_ASPECT_RATIO, height * MAX_MAP_WINDOW_RATIO)
@@ -37,9 +40,10 @@ export function RouteExplorer({
   const hasProfile =
     profile.filter((point) => point.altitudeM !== null || point.speedMps !== null).length > 1;
   const cursorMs = selectedMs ?? getInitialCursorMs(profile, moments, range);
-  const reading = getProfileReading(profile, cursorMs);
+  const spans = listKnownPhaseSpans(segments, range.endMs);
+  const cursor = getCursor(cursorMs, profile, spans, moments);
+  const color = cursor.moment ? MOMENT_MARKER : palette.phases[cursor.phase ?? "unknown"];
   const position = hasProfile || selectedMs !== null ? getPositionAt(trace, cursorMs) : null;
-  const isStale = reading.altitudeM === null && reading.speedMps === null;
 
   return (
     <>
@@ -48,7 +52,7 @@ export function RouteExplorer({
           height={mapHeight}
           isComplete
           labels={flight}
-          marker={position && { position, headingDeg: null, isStale }}
+          marker={position && { position, headingDeg: null, color }}
           moments={moments}
           segments={segments}
           trace={trace}
@@ -56,11 +60,12 @@ export function RouteExplorer({
       </View>
       {hasProfile ? (
         <ProfileCard
-          cursorMs={cursorMs}
+          cursor={cursor}
+          cursorColor={color}
           detail={detail}
           onSelect={onSelect}
           range={range}
-          reading={reading}
+          spans={spans}
         />
       ) : null}
     </>

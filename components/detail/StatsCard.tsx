@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { formatDurationReadout } from "@/components/detail/formatDurationReadout";
+import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
 import { Readout } from "@/components/ui/Readout";
@@ -28,15 +29,20 @@ function RecordChips({ flightId }: { flightId: string }): ReactNode {
     return null;
   }
   return (
-    <View style={styles.records}>
-      {heldNames.map((name) => (
-        <Chip
-          color={palette.caution}
-          icon="trophy"
-          key={name}
-          label={translate(`detail.records.${name}`)}
-        />
-      ))}
+    <View accessible style={styles.records}>
+      <AppText tone="secondaryText" variant="label">
+        {translate("detail.records.title", { count: heldNames.length })}
+      </AppText>
+      <View style={styles.chips}>
+        {heldNames.map((name) => (
+          <Chip
+            color={palette.caution}
+            icon="trophy"
+            key={name}
+            label={translate(`detail.records.${name}`)}
+          />
+        ))}
+      </View>{" "}
     </View>
   );
 }
@@ -76,5 +82,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.md },
   half: { width: "50%" },
   third: { width: "33.3%" },
-  records: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs },
+  records: { gap: SPACE.xs },
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs },
 });

@@ -5,13 +5,14 @@ import { SPACE } from "@/constants/layout";
 import { getScaleBar } from "@/graphics/map/scaleBar";
 import { useFormatter } from "@/hooks/useFormatter";
 import { createStyleHook } from "@/hooks/usePalette";
+import { translate } from "@/i18n/translate";
 import { useSettings } from "@/store/settingsStore";
 import { joinMeasurement } from "@/utils/measurementFormatter";
 import { convertDistance } from "@/utils/units";
 
 export function MapScaleBar({ scale }: { scale: number }): ReactNode {
   const styles = useStyles();
-  const { formatDistance } = useFormatter();
+  const { formatNumber } = useFormatter();
   const speedUnit = useSettings((settings) => settings.speedUnit);
   const scaleBar = getScaleBar({ scale }, convertDistance(1, speedUnit));
   if (!scaleBar) {
@@ -20,7 +21,10 @@ export function MapScaleBar({ scale }: { scale: number }): ReactNode {
   return (
     <View style={styles.container}>
       <AppText tone="secondaryText" variant="tabLabel">
-        {joinMeasurement(formatDistance(scaleBar.distanceM))}
+        {joinMeasurement({
+          value: formatNumber(scaleBar.distance, scaleBar.distance < 1 ? 1 : 0),
+          unit: translate(`units.distance.${speedUnit}`),
+        })}
       </AppText>
       <View style={[styles.bar, { width: scaleBar.lengthPx }]} />
     </View>

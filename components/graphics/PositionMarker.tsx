@@ -15,18 +15,20 @@ export interface MapMarker {
   headingDeg: number | null;
   /** Dims the marker where the position is not a current measurement. */
   isStale?: boolean;
+  color?: string;
 }
 
 /** A view of its own, so that moving it redraws none of the map. */
 export function PositionMarker({ marker, view }: { marker: MapMarker; view: MapView }): ReactNode {
   const palette = usePalette();
   const { position, headingDeg, isStale } = marker;
+  const color = isStale ? palette.secondaryText : marker.color;
   const { x, y } = createProjection(view)(position);
   const angleDeg = headingDeg === null ? 0 : getScreenHeadingDeg(view, position, headingDeg);
   const shapeProps = {
-    fill: isStale ? palette.secondaryText : palette.text,
+    fill: color ?? palette.text,
     stroke: palette.background,
-    strokeWidth: 1.5,
+    strokeWidth: 2,
     strokeLinejoin: "round",
   } as const;
 
@@ -39,13 +41,9 @@ export function PositionMarker({ marker, view }: { marker: MapMarker; view: MapV
       testID="route-marker"
     >
       <Svg height={2 * RADIUS} viewBox={VIEW_BOX} width={2 * RADIUS}>
-        <Circle
-          fill={isStale ? palette.secondaryText : palette.accent}
-          fillOpacity={0.25}
-          r={RADIUS}
-        />
+        <Circle fill={color ?? palette.accent} fillOpacity={0.25} r={RADIUS} />
         {headingDeg === null ? (
-          <Circle {...shapeProps} r={6} />
+          <Circle {...shapeProps} r={7} />
         ) : (
           <Path {...shapeProps} d={ARROW_PATH} />
         )}

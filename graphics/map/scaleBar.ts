@@ -6,7 +6,8 @@ const MAX_METERS_PER_PIXEL = 25_000;
 const ROUND_MULTIPLES = [5, 2, 1];
 
 export interface ScaleBar {
-  distanceM: number;
+  /** In the user's distance unit. */
+  distance: number;
   lengthPx: number;
 }
 
@@ -20,5 +21,5 @@ export function getScaleBar(view: Pick<MapView, "scale">, unitsPerMeter: number)
   const magnitude = 10 ** Math.floor(Math.log10(maxDistance));
   const multiple = ROUND_MULTIPLES.find((value) => value * magnitude <= maxDistance) ?? 1;
   const distance = multiple * magnitude;
-  return { distanceM: distance / unitsPerMeter, lengthPx: distance / unitsPerPixel };
+  return { distance, lengthPx: distance / unitsPerPixel };
 }

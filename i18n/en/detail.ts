@@ -35,9 +35,10 @@ export const detail = {
     second: "s",
   },
   records: {
-    durationS: "Your longest",
-    maxSpeedMps: "Your fastest",
-    maxAltitudeM: "Your highest",
+    title: { one: "Personal record", other: "Personal records" },
+    durationS: "Longest",
+    maxSpeedMps: "Fastest",
+    maxAltitudeM: "Highest",
   },
   phases: {
     title: "Phases",
