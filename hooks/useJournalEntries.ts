@@ -33,7 +33,7 @@ interface JournalEntriesState {
   retry: () => void;
 }
 
-function toNoteEntry(note: LinkedNote): JournalEntry {
+export function toNoteEntry(note: LinkedNote): JournalEntry {
   const { id: noteId, flight, createdAtMs: timeMs } = note;
   return { key: noteId, noteId, isDraft: false, content: note, flight, timeMs };
 }

@@ -1,12 +1,13 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ExpandableList } from "@/components/detail/ExpandableList";
+import { JournalCard } from "@/components/journal/JournalCard";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { PressableCard } from "@/components/ui/Card";
 import { Section } from "@/components/ui/Section";
 import { ErrorState } from "@/components/ui/StateViews";
 import { useFlightNotes } from "@/hooks/useFlightDetail";
+import { toNoteEntry } from "@/hooks/useJournalEntries";
 import { translate } from "@/i18n/translate";
 
 const INITIAL_NOTE_COUNT = 4;
@@ -25,9 +26,7 @@ export function NoteSection({ flightId }: { flightId: string }): ReactNode {
         initialCount={INITIAL_NOTE_COUNT}
         items={notes ?? []}
         renderItem={(note) => (
-          <PressableCard key={note.id} onPress={() => router.navigate(`/note/${note.id}`)}>
-            <AppText numberOfLines={2}>{note.title || note.body}</AppText>
-          </PressableCard>
+          <JournalCard entry={toNoteEntry({ ...note, flight: null })} key={note.id} searchText="" />
         )}
       />
       <Button

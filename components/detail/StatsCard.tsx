@@ -80,8 +80,8 @@ export function StatsCard({ flight }: { flight: Flight }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACE.md },
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.md },
-  half: { width: "50%" },
-  third: { width: "33.3%" },
+  half: { minWidth: "50%", paddingRight: SPACE.xs },
+  third: { minWidth: "33.3%", paddingRight: SPACE.xs },
   records: { gap: SPACE.xs },
   chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs },
 });

@@ -21,7 +21,7 @@ interface PhaseBarProps extends TimeRange {
 
 function getRectProps({ startRatio, endRatio }: RatioRange): Record<string, string | number> {
   const spacing = endRatio > 1 - SPACING_RATIO ? 0 : SPACING_RATIO;
-  const widthRatio = Math.max(0, endRatio - startRatio - spacing);
+  const widthRatio = Math.max((endRatio - startRatio) * 0.75, endRatio - startRatio - spacing);
   return {
     x: `${(startRatio * 100).toFixed(1)}%`,
     width: `${(widthRatio * 100).toFixed(1)}%`,

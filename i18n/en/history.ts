@@ -2,9 +2,8 @@ export const history = {
   yearTotals: { one: "1 flight · %{distance}", other: "%{flightCount} flights · %{distance}" },
   deleteAction: "Delete flight",
   empty: {
-    title: "Your flights will land here",
+    title: "Your flights will appear here",
     message: "Record a flight to relive its route, its phases and its own Flight DNA.",
-    action: "Start Flight",
   },
   deleteDialog: {
     title: "Delete this flight?",
