@@ -5,16 +5,27 @@ const MS_PER_MINUTE = 60_000;
 const HOURS_PER_DAY = 24;
 const DIGIT_GROUPS = /\d+/g;
 
+// Hermes creates a format through the platform's date library, which is too slow for each list row.
+const formatsByZone = new Map<string, Intl.DateTimeFormat>();
+
+function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
+  const format =
+    formatsByZone.get(timeZone) ??
+    new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      year: "numeric",
+      month: "numeric",
+      day: "numeric",
+      hour: "numeric",
+      minute: "numeric",
+      hourCycle: "h23",
+    });
+  formatsByZone.set(timeZone, format);
+  return format;
+}
+
 function getZoneOffsetMin(timeZone: string, timeMs: number): number {
-  const wallClockText = new Intl.DateTimeFormat("en-US", {
-    timeZone,
-    year: "numeric",
-    month: "numeric",
-    day: "numeric",
-    hour: "numeric",
-    minute: "numeric",
-    hourCycle: "h23",
-  }).format(timeMs);
+  const wallClockText = getWallClockFormat(timeZone).format(timeMs);
   const [month, day, year, hour, minute] = wallClockText.match(DIGIT_GROUPS) ?? [];
   const wallClockMs = Date.UTC(
     Number(year),
