@@ -5,7 +5,6 @@ import {
   ALTITUDE_SPIKE_LIMITS,
   DERIVATION_WINDOW_MS,
   MAX_ALTITUDE_M,
-  MAX_DERIVATION_SPAN_MS,
   MIN_ALTITUDE_M,
 } from "@/telemetry/thresholds";
 import { advanceWindow } from "@/telemetry/trailingWindow";
@@ -64,7 +63,7 @@ export function createAltitudeEstimator(): (
       { timeMs, altitudeM: sourceAltitudeM },
       DERIVATION_WINDOW_MS
     );
-    if (baseline && timeMs - baseline.timeMs <= MAX_DERIVATION_SPAN_MS) {
+    if (baseline) {
       const spanMs = timeMs - baseline.timeMs;
       altitude.verticalRateMps = ((sourceAltitudeM - baseline.altitudeM) * 1000) / spanMs;
       altitude.verticalRateTimeMs = Math.round(timeMs - spanMs / 2);

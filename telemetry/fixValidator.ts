@@ -83,7 +83,7 @@ export function createFixValidator(
       return true;
     }
     // Old fixes that arrive together are a cache or a repeated delivery, not a live stream.
-    const isLiveStream = point.receivedMs > outliers.first.receivedMs;
+    const isLiveStream = point.receivedMs !== outliers.first.receivedMs;
     if (isLiveStream) {
       clock.alignFixTime(point.fixTimeMs);
     }

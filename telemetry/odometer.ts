@@ -2,6 +2,7 @@ import { computeDistanceM } from "@/telemetry/geodesy";
 import {
   AIRCRAFT_ONLY_SPEED_MPS,
   GPS_LOST_MS,
+  MAX_EXCURSION_MS,
   MAX_GROUND_SPEED_MPS,
   MAX_TAXI_SPEED_MPS,
   MIN_LEG_M,
@@ -33,34 +34,56 @@ function getGroundSpeedLimitMps({ speedMps }: TrackPoint, intervalMs: number): n
   return isTaxiing && intervalMs < GPS_LOST_MS ? AIRCRAFT_ONLY_SPEED_MPS : MAX_GROUND_SPEED_MPS;
 }
 
+/** True when `point` is back where the track was shortly before a jump. */
+function isReturn(jumpOrigin: TrackPoint, point: TrackPoint): boolean {
+  const intervalMs = point.timeMs - jumpOrigin.timeMs;
+  return (
+    intervalMs < MAX_EXCURSION_MS &&
+    isReachable(computeDistanceM(jumpOrigin, point), intervalMs, MAX_GROUND_SPEED_MPS)
+  );
+}
+
 export function createOdometer(): Odometer {
   let distanceM = 0;
   let anchor: TrackPoint | null = null;
+  let isAnchorAirborne = false;
+  let jumpOrigin: TrackPoint | null = null;
   let previousTimeMs = 0;
+
+  function classifyLeg(from: TrackPoint, point: TrackPoint, legM: number): LegKind {
+    if (!isAnchorAirborne) {
+      const intervalMs = point.timeMs - previousTimeMs;
+      const speedLimitMps = getGroundSpeedLimitMps(point, intervalMs);
+      return isReachable(legM, intervalMs, speedLimitMps) ? "continuous" : "jump";
+    }
+    if (isReachable(legM, point.timeMs - from.timeMs, MAX_GROUND_SPEED_MPS)) {
+      return "continuous";
+    }
+    // The anchor itself is wrong when the takeoff was detected during an excursion.
+    return jumpOrigin && isReturn(jumpOrigin, point) ? "jump" : "offRoute";
+  }
 
   return {
     getDistanceM: () => distanceM,
     getAnchor: () => anchor,
 
     addPoint(point, isAirborne) {
-      const intervalMs = point.timeMs - previousTimeMs;
-      previousTimeMs = point.timeMs;
       anchor ??= point;
       const legM = computeDistanceM(anchor, point);
-      if (legM <= Math.max(MIN_LEG_M, NOISE_ACCURACY_RATIO * (point.accuracyM ?? 0))) {
-        return "continuous";
+      const hasMoved = legM > Math.max(MIN_LEG_M, NOISE_ACCURACY_RATIO * (point.accuracyM ?? 0));
+      const legKind = hasMoved ? classifyLeg(anchor, point, legM) : "continuous";
+      previousTimeMs = point.timeMs;
+      if (!hasMoved || legKind === "offRoute") {
+        return legKind;
       }
-      if (isAirborne && !isReachable(legM, point.timeMs - anchor.timeMs, MAX_GROUND_SPEED_MPS)) {
-        return "offRoute";
+      if (legKind === "jump") {
+        jumpOrigin = anchor;
+      } else {
+        distanceM += legM;
       }
       anchor = point;
-      if (
-        !(isAirborne || isReachable(legM, intervalMs, getGroundSpeedLimitMps(point, intervalMs)))
-      ) {
-        return "jump";
-      }
-      distanceM += legM;
-      return "continuous";
+      isAnchorAirborne = isAirborne;
+      return legKind;
     },
   };
 }

@@ -1,14 +1,12 @@
-import {
-  MIN_RECORD_VALUE_COUNT,
-  RECORD_INTERVAL_MS,
-  RECORD_WINDOW_MS,
-} from "@/telemetry/thresholds";
+import { RECORD_INTERVAL_MS, RECORD_WINDOW_MS } from "@/telemetry/thresholds";
 
 /** The greatest median over about a minute, which a few bad values cannot raise. */
 export interface PeakTracker {
   addValue: (value: number | null, timeMs: number, isAirborne: boolean) => void;
   /** Ignores the ground, where reception is worst, once there is a peak in the air. */
   getPeak: () => number | null;
+  /** Call when the time in the air turns out to have been a receiver fault. */
+  discardAirbornePeak: () => void;
 }
 
 /** The lower of the two middle values when the count is even. */
@@ -16,7 +14,7 @@ function computeMedian(values: readonly number[]): number | null {
   return Float64Array.from(values).sort()[Math.floor((values.length - 1) / 2)] ?? null;
 }
 
-export function createPeakTracker(): PeakTracker {
+export function createPeakTracker(minValueCount: number): PeakTracker {
   const values: number[] = [];
   const timesMs: number[] = [];
   let nextTimeMs = Number.NEGATIVE_INFINITY;
@@ -33,6 +31,10 @@ export function createPeakTracker(): PeakTracker {
   return {
     getPeak: () => airbornePeak ?? groundPeak ?? computeMedian(values),
 
+    discardAirbornePeak() {
+      airbornePeak = null;
+    },
+
     addValue(value, timeMs, isAirborne) {
       if (value === null || timeMs < nextTimeMs) {
         return;
@@ -40,14 +42,11 @@ export function createPeakTracker(): PeakTracker {
       nextTimeMs = timeMs + RECORD_INTERVAL_MS;
       values.push(value);
       timesMs.push(timeMs);
-      while (
-        values.length > MIN_RECORD_VALUE_COUNT &&
-        timeMs - (timesMs[0] ?? timeMs) > RECORD_WINDOW_MS
-      ) {
+      while (values.length > minValueCount && timeMs - (timesMs[0] ?? timeMs) > RECORD_WINDOW_MS) {
         values.shift();
         timesMs.shift();
       }
-      if (values.length < MIN_RECORD_VALUE_COUNT) {
+      if (values.length < minValueCount) {
         return;
       }
       if (isAirborne) {

@@ -33,17 +33,21 @@ export const SPEED_SPIKE_LIMITS = { maxChangePerS: 5, tolerance: 10, confirmatio
 export const DERIVATION_WINDOW_MS = 10_000;
 export const MIN_DERIVATION_SPAN_MS = 4000;
 /** An average over a longer span says little about the present. */
-export const MAX_DERIVATION_SPAN_MS = 4 * MINUTE_MS;
+export const MAX_DERIVATION_SPAN_MS = 15 * MINUTE_MS;
 /** Movement within this multiple of the accuracy is noise. */
 export const NOISE_ACCURACY_RATIO = 2;
 export const MIN_LEG_M = 50;
+/** How long the track may stay at a wrong position and still be recognized on its return. */
+export const MAX_EXCURSION_MS = 10 * MINUTE_MS;
 /** A jump before this distance shows that the earlier positions were wrong. */
 export const MAX_RELOCATION_DISTANCE_M = 1000;
 
 // Records
 export const RECORD_WINDOW_MS = MINUTE_MS;
 export const RECORD_INTERVAL_MS = 7000;
-export const MIN_RECORD_VALUE_COUNT = 5;
+/** With sparse fixes the window grows until it holds this many values. */
+export const MIN_SPEED_RECORD_COUNT = 5;
+export const MIN_ALTITUDE_RECORD_COUNT = 3;
 
 // Phases, as specified
 export const MIN_TAXI_SPEED_MPS = 3;

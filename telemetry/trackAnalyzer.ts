@@ -4,7 +4,11 @@ import { createOdometer } from "@/telemetry/odometer";
 import { createPeakTracker } from "@/telemetry/peakTracker";
 import type { Observation } from "@/telemetry/phases/condition";
 import type { PhaseDetector } from "@/telemetry/phases/phaseDetector";
-import { MAX_RELOCATION_DISTANCE_M } from "@/telemetry/thresholds";
+import {
+  MAX_RELOCATION_DISTANCE_M,
+  MIN_ALTITUDE_RECORD_COUNT,
+  MIN_SPEED_RECORD_COUNT,
+} from "@/telemetry/thresholds";
 import { createVelocityEstimator } from "@/telemetry/velocityEstimator";
 import type { TrackPoint, TrackSample } from "@/types/telemetry";
 
@@ -27,8 +31,8 @@ export function createTrackAnalyzer(detector: PhaseDetector): TrackAnalyzer {
   const odometer = createOdometer();
   const estimateVelocity = createVelocityEstimator();
   const estimateAltitude = createAltitudeEstimator();
-  const speedPeak = createPeakTracker();
-  const altitudePeak = createPeakTracker();
+  const speedPeak = createPeakTracker(MIN_SPEED_RECORD_COUNT);
+  const altitudePeak = createPeakTracker(MIN_ALTITUDE_RECORD_COUNT);
   let arrival: ArrivalDetector | null = null;
 
   function detectArrival(observation: Observation): void {
@@ -62,6 +66,12 @@ export function createTrackAnalyzer(detector: PhaseDetector): TrackAnalyzer {
     detectArrival(observation);
     speedPeak.addValue(velocity.recordSpeedMps, timeMs, isAirborne);
     altitudePeak.addValue(observation.altitudeM, timeMs, isAirborne);
+    const isFlightRetracted =
+      isAirborne && !detector.isAirborne() && detector.getLandedAtMs() === null;
+    if (isFlightRetracted) {
+      speedPeak.discardAirbornePeak();
+      altitudePeak.discardAirbornePeak();
+    }
     return {
       sample: {
         timeMs,

@@ -1,11 +1,22 @@
-import { MIN_DERIVATION_SPAN_MS } from "@/telemetry/thresholds";
+import {
+  GPS_LOST_MS,
+  MAX_DERIVATION_SPAN_MS,
+  MIN_DERIVATION_SPAN_MS,
+} from "@/telemetry/thresholds";
 
 /** Bounds the window's length when fixes arrive faster than this. */
 const MIN_ENTRY_INTERVAL_MS = 400;
 
+/** An entry from before a signal gap gives way as soon as a later one spans enough time. */
+function isSuperseded(ageMs: number, nextAgeMs: number, windowMs: number): boolean {
+  return (
+    nextAgeMs >= (ageMs - nextAgeMs > windowMs + GPS_LOST_MS ? MIN_DERIVATION_SPAN_MS : windowMs)
+  );
+}
+
 /**
  * Appends `entry` to `entries` and returns the baseline to derive a rate from: the latest entry
- * that is `windowMs` old, else the oldest, or null while that is too recent.
+ * that is `windowMs` old, else the oldest. Null when that is too recent or too old.
  */
 export function advanceWindow<Entry extends { timeMs: number }>(
   entries: Entry[],
@@ -17,9 +28,14 @@ export function advanceWindow<Entry extends { timeMs: number }>(
   if (!newest || timeMs - newest.timeMs >= MIN_ENTRY_INTERVAL_MS) {
     entries.push(entry);
   }
-  while (entries[1] && timeMs - entries[1].timeMs >= windowMs) {
+  let baseline = entries[0] ?? entry;
+  while (
+    entries[1] &&
+    isSuperseded(timeMs - baseline.timeMs, timeMs - entries[1].timeMs, windowMs)
+  ) {
     entries.shift();
+    baseline = entries[0] ?? entry;
   }
-  const baseline = entries[0] ?? entry;
-  return timeMs - baseline.timeMs >= MIN_DERIVATION_SPAN_MS ? baseline : null;
+  const spanMs = timeMs - baseline.timeMs;
+  return spanMs >= MIN_DERIVATION_SPAN_MS && spanMs <= MAX_DERIVATION_SPAN_MS ? baseline : null;
 }

@@ -4,7 +4,6 @@ import { createSpikeFilter, updateSpikeFilter } from "@/telemetry/spikeFilter";
 import {
   DERIVATION_WINDOW_MS,
   FLYING_SPEED_MPS,
-  MAX_DERIVATION_SPAN_MS,
   MAX_GROUND_SPEED_MPS,
   NOISE_ACCURACY_RATIO,
   RECORD_WINDOW_MS,
@@ -32,7 +31,7 @@ const UNKNOWN_MOVEMENT: Movement = { speedMps: null, headingDeg: null };
 const NO_MOVEMENT: Movement = { speedMps: 0, headingDeg: null };
 
 function deriveMovement(baseline: TrackPoint | null, point: TrackPoint): Movement {
-  if (!baseline || point.timeMs - baseline.timeMs > MAX_DERIVATION_SPAN_MS) {
+  if (!baseline) {
     return UNKNOWN_MOVEMENT;
   }
   const distanceM = computeDistanceM(baseline, point);

@@ -13,6 +13,7 @@ import {
   CRUISE_DURATION_MS,
   DESCENT_RATE_MPS,
   FLYING_SPEED_MPS,
+  GPS_LOST_MS,
   LEVEL_RATE_MPS,
   MAX_AIRPORT_ALTITUDE_M,
   MAX_TAXI_SPEED_MPS,
@@ -67,7 +68,9 @@ function updateGroundEvidence(evidence: Evidence, observation: Observation): voi
   const { altitudeM, timeMs } = evidence.lastWithAltitude ?? observation;
   const possibleLossM = (ASSUMED_DESCENT_RATE_MPS * (observation.timeMs - timeMs)) / 1000;
   evidence.canBeOnGround = altitudeM === null || altitudeM - possibleLossM < MAX_AIRPORT_ALTITUDE_M;
-  evidence.hasBeenOnGround ||= getDurationMs(evidence.slow) >= CONFIRMATION_MS;
+  const { slow } = evidence;
+  const isSlowBeforeGap = slow !== null && observation.timeMs - slow.last.timeMs >= GPS_LOST_MS;
+  evidence.hasBeenOnGround ||= isSlowBeforeGap || getDurationMs(slow) >= CONFIRMATION_MS;
 }
 
 /** An observation without a speed neither extends nor ends a run. */

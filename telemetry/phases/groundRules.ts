@@ -7,9 +7,9 @@ import {
 import type { Evidence } from "@/telemetry/phases/evidence";
 import { isFlightLeg } from "@/telemetry/phases/gapFlight";
 import {
+  AIRCRAFT_ONLY_SPEED_MPS,
   CONFIRMATION_MS,
   FIRST_FLIGHT_EVIDENCE,
-  FLYING_SPEED_MPS,
   GPS_LOST_MS,
   LANDING_DURATION_MS,
   LANDING_WITHOUT_DESCENT_MS,
@@ -81,22 +81,32 @@ export function isFlying(evidence: Evidence, landedAtMs: number | null): boolean
   return (
     isLiftingOff(fast, rising) ||
     getDurationMs(evidence.fasterThanTrain) >= speedDurationMs ||
-    getRunHeightM(rising) >= heightM ||
+    getRunHeightM(evidence.climbing) >= heightM ||
     getRunHeightM(evidence.descending) <= -heightM ||
     followsHiddenTakeoff(fast, landedAtMs)
   );
 }
 
+/** One slow fix is enough only where it continues a final approach. */
+function getLandingConfirmationMs(phase: Phase | null, { before }: ConditionRun): number {
+  if (phase !== "descent") {
+    return LANDING_WITHOUT_DESCENT_MS;
+  }
+  return (before?.speedMps ?? 0) < AIRCRAFT_ONLY_SPEED_MPS ? 0 : CONFIRMATION_MS;
+}
+
 export function hasLanded(
   phase: Phase | null,
-  { slow }: Evidence,
-  { speedMps, verticalRateMps }: Observation
+  slow: ConditionRun,
+  observation: Observation
 ): boolean {
-  const isSlow = speedMps !== null && speedMps < FLYING_SPEED_MPS;
   // A light aircraft, or one in a strong headwind, is this slow while it climbs or descends.
-  const isLevel = Math.abs(verticalRateMps ?? 0) <= TAKEOFF_RATE_MPS;
-  const requiredMs = phase === "descent" ? CONFIRMATION_MS : LANDING_WITHOUT_DESCENT_MS;
-  return isSlow && isLevel && getDurationMs(slow) >= requiredMs;
+  const isLevel = Math.abs(observation.verticalRateMps ?? 0) <= TAKEOFF_RATE_MPS;
+  return (
+    slow.last === observation &&
+    isLevel &&
+    getDurationMs(slow) >= getLandingConfirmationMs(phase, slow)
+  );
 }
 
 /** A landing begins at touchdown, unless that was in a signal gap. */

@@ -72,7 +72,9 @@ export function createPhaseDetector(): PhaseDetector {
 
   function land(airborne: AirbornePeriod, slow: ConditionRun, observation: Observation): void {
     const { before, first } = slow;
-    if (airborne.isTakeoffSeen && first.timeMs - airborne.liftoffMs < MIN_FLIGHT_DURATION_MS) {
+    // A recording started on final approach is short too, but shows a descent.
+    const isStartedOnApproach = !airborne.isTakeoffSeen && changes.length > airborne.changeCount;
+    if (first.timeMs - airborne.liftoffMs < MIN_FLIGHT_DURATION_MS && !isStartedOnApproach) {
       changes = changes.slice(0, airborne.changeCount);
       periods.pop();
       period = periods.at(-1);
@@ -108,7 +110,7 @@ export function createPhaseDetector(): PhaseDetector {
 
   function detectInAir(airborne: AirbornePeriod, observation: Observation): void {
     const current = changes.at(-1);
-    if (evidence.slow && hasLanded(current?.phase ?? null, evidence, observation)) {
+    if (evidence.slow && hasLanded(current?.phase ?? null, evidence.slow, observation)) {
       land(airborne, evidence.slow, observation);
       return;
     }
