@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { ConditionsSection } from "@/dev/panel/ConditionsSection";
 import type { DevControls } from "@/dev/panel/controls";
 import { GpsSection } from "@/dev/panel/GpsSection";
+import { LibrarySection } from "@/dev/panel/LibrarySection";
 import { SystemSection } from "@/dev/panel/SystemSection";
 import { useDeviceActivity } from "@/dev/standIns/deviceStore";
 import { usePlayer } from "@/dev/standIns/trackPlayer";
@@ -25,6 +26,7 @@ export function DevPanel({ controls }: { controls: DevControls }): ReactNode {
       {isExpanded ? (
         <div className="sections">
           <GpsSection controls={controls} />
+          <LibrarySection controls={controls} />
           <SystemSection controls={controls} />
           <ConditionsSection controls={controls} />
         </div>

@@ -1,5 +1,6 @@
 import type { SqlValue } from "@/database/sqlDriver";
 import { parseTrackCsv } from "@/dev/replay/parseTrackCsv";
+import { type LibraryOptions, seedLibrary } from "@/dev/seed/seedLibrary";
 import { pressBackButton } from "@/dev/standIns/backButton";
 import { clock, setClockMs } from "@/dev/standIns/clock";
 import {
@@ -50,10 +51,15 @@ export interface DevControls {
     moments?: PlannedMoment[]
   ) => Promise<string | null>;
   addNote: (content: NoteContent) => Promise<void>;
+  /** Adds completed flights and notes that end at the current time. */
+  seedLibrary: (options?: Partial<LibraryOptions>) => Promise<void>;
   getActivity: () => DeviceActivity;
   getDatabaseWriteCount: () => number;
   queryDatabase: (sql: string) => Promise<Record<string, SqlValue>[]>;
 }
+
+export const SMALL_LIBRARY = { flightCount: 14, noteCount: 18 };
+export const LARGE_LIBRARY = { flightCount: 1000, noteCount: 5000 };
 
 declare global {
   interface Window {
@@ -108,6 +114,8 @@ export function createDevControls({ database, recorder }: AppServices): DevContr
       const id = crypto.randomUUID();
       return database.notes.saveNote({ ...content, id, createdAtMs: nowMs, updatedAtMs: nowMs });
     },
+    seedLibrary: (options) =>
+      seedLibrary(database, { ...SMALL_LIBRARY, nowMs: clock.getNowMs(), seed: 1, ...options }),
     getActivity: useDeviceActivity.getState,
     getDatabaseWriteCount,
     queryDatabase,
