@@ -42,7 +42,7 @@ function RecordChips({ flightId }: { flightId: string }): ReactNode {
             label={translate(`detail.records.${name}`)}
           />
         ))}
-      </View>{" "}
+      </View>
     </View>
   );
 }
