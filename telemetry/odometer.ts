@@ -1,15 +1,18 @@
 import { computeDistanceM } from "@/telemetry/geodesy";
 import {
   AIRCRAFT_ONLY_SPEED_MPS,
+  FLYING_SPEED_MPS,
   GPS_LOST_MS,
+  MAX_AIRPORT_ALTITUDE_M,
   MAX_EXCURSION_MS,
   MAX_GROUND_SPEED_MPS,
+  MAX_RELOCATION_DISTANCE_M,
   MAX_TAXI_SPEED_MPS,
   MIN_LEG_M,
   NOISE_ACCURACY_RATIO,
 } from "@/telemetry/thresholds";
 import type { Position } from "@/types/flight";
-import type { TrackPoint } from "@/types/telemetry";
+import type { TrackPoint, TrackSample } from "@/types/telemetry";
 
 /**
  * "jump" is a change of position on the ground that is too fast to be real. "offRoute" is such a
@@ -18,10 +21,17 @@ import type { TrackPoint } from "@/types/telemetry";
 export type LegKind = "continuous" | "jump" | "offRoute";
 
 export interface Odometer {
-  addPoint: (point: TrackPoint, isAirborne: boolean) => LegKind;
+  addPoint: (point: TrackPoint, previousSample: TrackSample | null) => LegKind;
   getDistanceM: () => number;
   /** The end of the last counted leg. */
   getAnchor: () => Position | null;
+}
+
+/** Not taken from the phase, which depends on `isAfterResume`, a value that exports omit. */
+function isAirborne(sample: TrackSample | null): boolean {
+  return (
+    (sample?.speedMps ?? 0) > FLYING_SPEED_MPS || (sample?.altitudeM ?? 0) > MAX_AIRPORT_ALTITUDE_M
+  );
 }
 
 function isReachable(distanceM: number, intervalMs: number, speedMps: number): boolean {
@@ -46,12 +56,13 @@ function isReturn(jumpOrigin: TrackPoint, point: TrackPoint): boolean {
 export function createOdometer(): Odometer {
   let distanceM = 0;
   let anchor: TrackPoint | null = null;
-  let isAnchorAirborne = false;
+  /** True when the aircraft was in the air at the anchor or at any point since. */
+  let isLegAirborne = false;
   let jumpOrigin: TrackPoint | null = null;
   let previousTimeMs = 0;
 
   function classifyLeg(from: TrackPoint, point: TrackPoint, legM: number): LegKind {
-    if (!isAnchorAirborne) {
+    if (!isLegAirborne) {
       const intervalMs = point.timeMs - previousTimeMs;
       const speedLimitMps = getGroundSpeedLimitMps(point, intervalMs);
       return isReachable(legM, intervalMs, speedLimitMps) ? "continuous" : "jump";
@@ -59,7 +70,7 @@ export function createOdometer(): Odometer {
     if (isReachable(legM, point.timeMs - from.timeMs, MAX_GROUND_SPEED_MPS)) {
       return "continuous";
     }
-    // The anchor itself is wrong when the takeoff was detected during an excursion.
+    // The anchor itself is wrong when the takeoff was during an excursion.
     return jumpOrigin && isReturn(jumpOrigin, point) ? "jump" : "offRoute";
   }
 
@@ -67,7 +78,9 @@ export function createOdometer(): Odometer {
     getDistanceM: () => distanceM,
     getAnchor: () => anchor,
 
-    addPoint(point, isAirborne) {
+    addPoint(point, previousSample) {
+      const isNowAirborne = distanceM >= MAX_RELOCATION_DISTANCE_M && isAirborne(previousSample);
+      isLegAirborne ||= isNowAirborne;
       anchor ??= point;
       const legM = computeDistanceM(anchor, point);
       const hasMoved = legM > Math.max(MIN_LEG_M, NOISE_ACCURACY_RATIO * (point.accuracyM ?? 0));
@@ -82,7 +95,7 @@ export function createOdometer(): Odometer {
         distanceM += legM;
       }
       anchor = point;
-      isAnchorAirborne = isAirborne;
+      isLegAirborne = isNowAirborne;
       return legKind;
     },
   };

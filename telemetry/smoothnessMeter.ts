@@ -46,7 +46,7 @@ export function createSmoothnessMeter(initialTotals?: SmoothnessTotals): Smoothn
     samples.push(sample);
     magnitudeSum += sample.magnitudeMps2;
     squaredMagnitudeSum += sample.magnitudeMps2 ** 2;
-    while (samples[0] && sample.sensorTimeMs - samples[0].sensorTimeMs > SMOOTHNESS_WINDOW_MS) {
+    while (samples[0] && sample.sensorTimeMs - samples[0].sensorTimeMs >= SMOOTHNESS_WINDOW_MS) {
       magnitudeSum -= samples[0].magnitudeMps2;
       squaredMagnitudeSum -= samples[0].magnitudeMps2 ** 2;
       samples.shift();

@@ -31,7 +31,8 @@ export const SPEED_SPIKE_LIMITS = { maxChangePerS: 5, tolerance: 10, confirmatio
 
 // Derived values
 export const DERIVATION_WINDOW_MS = 10_000;
-export const MIN_DERIVATION_SPAN_MS = 4000;
+/** The share of its window that a derived value must span. */
+export const MIN_DERIVATION_SPAN_RATIO = 0.4;
 /** An average over a longer span says little about the present. */
 export const MAX_DERIVATION_SPAN_MS = 15 * MINUTE_MS;
 /** Movement within this multiple of the accuracy is noise. */

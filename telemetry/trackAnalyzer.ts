@@ -34,6 +34,7 @@ export function createTrackAnalyzer(detector: PhaseDetector): TrackAnalyzer {
   const speedPeak = createPeakTracker(MIN_SPEED_RECORD_COUNT);
   const altitudePeak = createPeakTracker(MIN_ALTITUDE_RECORD_COUNT);
   let arrival: ArrivalDetector | null = null;
+  let previousSample: TrackSample | null = null;
 
   function detectArrival(observation: Observation): void {
     const landedAtMs = detector.getLandedAtMs();
@@ -46,10 +47,24 @@ export function createTrackAnalyzer(detector: PhaseDetector): TrackAnalyzer {
     arrival.addObservation(observation);
   }
 
+  function observe(observation: Observation, recordSpeedMps: number | null): void {
+    const wasAirborne = detector.isAirborne();
+    speedPeak.addValue(recordSpeedMps, observation.timeMs, wasAirborne);
+    altitudePeak.addValue(observation.altitudeM, observation.timeMs, wasAirborne);
+    detector.addObservation(observation);
+    detectArrival(observation);
+    const isFlightRetracted =
+      wasAirborne && !detector.isAirborne() && detector.getLandedAtMs() === null;
+    if (isFlightRetracted) {
+      speedPeak.discardAirbornePeak();
+      altitudePeak.discardAirbornePeak();
+    }
+  }
+
   function addPoint(point: TrackPoint, hasDatumChanged: boolean): Analysis {
     const { timeMs } = point;
-    const isAirborne = detector.isAirborne();
-    const legKind = odometer.addPoint(point, isAirborne);
+
+    const legKind = odometer.addPoint(point, previousSample);
     const { latitudeDeg, longitudeDeg } = (legKind === "offRoute" && odometer.getAnchor()) || point;
     const velocity = estimateVelocity(point, legKind === "jump");
     const altitude = estimateAltitude(point, velocity.displayedSpeedMps, hasDatumChanged);
@@ -62,28 +77,17 @@ export function createTrackAnalyzer(detector: PhaseDetector): TrackAnalyzer {
       verticalRateMps: altitude.verticalRateMps,
       verticalRateTimeMs: altitude.verticalRateTimeMs,
     };
-    detector.addObservation(observation);
-    detectArrival(observation);
-    speedPeak.addValue(velocity.recordSpeedMps, timeMs, isAirborne);
-    altitudePeak.addValue(observation.altitudeM, timeMs, isAirborne);
-    const isFlightRetracted =
-      isAirborne && !detector.isAirborne() && detector.getLandedAtMs() === null;
-    if (isFlightRetracted) {
-      speedPeak.discardAirbornePeak();
-      altitudePeak.discardAirbornePeak();
-    }
-    return {
-      sample: {
-        timeMs,
-        latitudeDeg,
-        longitudeDeg,
-        altitudeM: altitude.displayedAltitudeM,
-        speedMps: velocity.displayedSpeedMps,
-        isRelocation: legKind === "jump" && odometer.getDistanceM() < MAX_RELOCATION_DISTANCE_M,
-      },
-      headingDeg: velocity.headingDeg,
-      verticalRateMps: altitude.verticalRateMps,
+    observe(observation, velocity.recordSpeedMps);
+    const sample: TrackSample = {
+      timeMs,
+      latitudeDeg,
+      longitudeDeg,
+      altitudeM: altitude.displayedAltitudeM,
+      speedMps: velocity.displayedSpeedMps,
+      isRelocation: legKind === "jump" && odometer.getDistanceM() < MAX_RELOCATION_DISTANCE_M,
     };
+    previousSample = sample;
+    return { sample, headingDeg: velocity.headingDeg, verticalRateMps: altitude.verticalRateMps };
   }
 
   return {

@@ -1,7 +1,7 @@
 import {
   GPS_LOST_MS,
   MAX_DERIVATION_SPAN_MS,
-  MIN_DERIVATION_SPAN_MS,
+  MIN_DERIVATION_SPAN_RATIO,
 } from "@/telemetry/thresholds";
 
 /** Bounds the window's length when fixes arrive faster than this. */
@@ -9,9 +9,8 @@ const MIN_ENTRY_INTERVAL_MS = 400;
 
 /** An entry from before a signal gap gives way as soon as a later one spans enough time. */
 function isSuperseded(ageMs: number, nextAgeMs: number, windowMs: number): boolean {
-  return (
-    nextAgeMs >= (ageMs - nextAgeMs > windowMs + GPS_LOST_MS ? MIN_DERIVATION_SPAN_MS : windowMs)
-  );
+  const isBeforeGap = ageMs - nextAgeMs > windowMs + GPS_LOST_MS;
+  return nextAgeMs >= windowMs * (isBeforeGap ? MIN_DERIVATION_SPAN_RATIO : 1);
 }
 
 /**
@@ -37,5 +36,7 @@ export function advanceWindow<Entry extends { timeMs: number }>(
     baseline = entries[0] ?? entry;
   }
   const spanMs = timeMs - baseline.timeMs;
-  return spanMs >= MIN_DERIVATION_SPAN_MS && spanMs <= MAX_DERIVATION_SPAN_MS ? baseline : null;
+  const isUsable =
+    spanMs >= windowMs * MIN_DERIVATION_SPAN_RATIO && spanMs <= MAX_DERIVATION_SPAN_MS;
+  return isUsable ? baseline : null;
 }

@@ -25,6 +25,13 @@ const VERTICAL_RULES = {
   descent: { direction: -1, durationMs: DESCENT_DURATION_MS, oppositePhase: "climb" },
 } as const;
 
+/** A very low cruise does not have `CRUISE_EXIT_HEIGHT_M` to lose. */
+function getCruiseExitHeightM(phase: "climb" | "descent", levelAltitudeM: number): number {
+  return phase === "climb"
+    ? CRUISE_EXIT_HEIGHT_M
+    : Math.min(CRUISE_EXIT_HEIGHT_M, levelAltitudeM / 2);
+}
+
 function findClimbOrDescent(
   phase: "climb" | "descent",
   run: ConditionRun | null,
@@ -38,7 +45,8 @@ function findClimbOrDescent(
   const { altitudeM, verticalRateTimeMs } = run.first;
   if (current?.phase === "cruise" && levelAltitudeM !== null) {
     const hasLeftCruise =
-      direction * getHeightGainM(levelAltitudeM, run.last) >= CRUISE_EXIT_HEIGHT_M;
+      direction * getHeightGainM(levelAltitudeM, run.last) >=
+      getCruiseExitHeightM(phase, levelAltitudeM);
     const startMs = levelEndMs ?? verticalRateTimeMs;
     return hasLeftCruise ? { phase, startMs, altitudeM: levelAltitudeM } : null;
   }
@@ -48,8 +56,14 @@ function findClimbOrDescent(
     : null;
 }
 
-function findCruise(current: PhaseChange | undefined, { level }: Evidence): Transition | null {
-  if (!level || current?.phase === "cruise") {
+function hasDescended(changes: readonly PhaseChange[]): boolean {
+  return (
+    changes.findLast(({ phase }) => phase === "descent" || phase === "takeoff")?.phase === "descent"
+  );
+}
+
+function findCruise(changes: readonly PhaseChange[], { level }: Evidence): Transition | null {
+  if (!level || changes.at(-1)?.phase === "cruise") {
     return null;
   }
   const { altitudeM } = level.last;
@@ -57,7 +71,7 @@ function findCruise(current: PhaseChange | undefined, { level }: Evidence): Tran
   const isCruise =
     (altitudeM ?? 0) > MIN_CRUISE_ALTITUDE_M
       ? durationMs >= CRUISE_DURATION_MS
-      : durationMs >= LOW_CRUISE_DURATION_MS && current?.phase !== "descent";
+      : durationMs >= LOW_CRUISE_DURATION_MS && !hasDescended(changes);
   return isCruise ? { phase: "cruise", startMs: level.first.verticalRateTimeMs, altitudeM } : null;
 }
 
@@ -79,16 +93,17 @@ function findTimeout(
     : null;
 }
 
-/** Returns the airborne phase that replaces `current`, or null. */
+/** Returns the airborne phase that follows the last of `changes`, or null. */
 export function findAirTransition(
-  current: PhaseChange | undefined,
+  changes: readonly PhaseChange[],
   evidence: Evidence,
   observation: Observation
 ): Transition | null {
+  const current = changes.at(-1);
   return (
     findClimbOrDescent("climb", evidence.climbing, current, evidence) ??
     findClimbOrDescent("descent", evidence.descending, current, evidence) ??
-    findCruise(current, evidence) ??
+    findCruise(changes, evidence) ??
     findTimeout(current, evidence, observation)
   );
 }

@@ -109,12 +109,11 @@ export function createPhaseDetector(): PhaseDetector {
   }
 
   function detectInAir(airborne: AirbornePeriod, observation: Observation): void {
-    const current = changes.at(-1);
-    if (evidence.slow && hasLanded(current?.phase ?? null, evidence.slow, observation)) {
+    if (evidence.slow && hasLanded(changes.at(-1)?.phase ?? null, evidence.slow, observation)) {
       land(airborne, evidence.slow, observation);
       return;
     }
-    const transition = findAirTransition(current, evidence, observation);
+    const transition = findAirTransition(changes, evidence, observation);
     if (transition) {
       changes = [...changes, { ...transition, detectedMs: observation.timeMs }];
     }

@@ -26,10 +26,27 @@ interface LiveCache {
 export function createPhaseTimeline(detector: PhaseDetector, signalLog: SignalLog): PhaseTimeline {
   let cache: LiveCache = { changes: [], closedGapCount: 0, openGapStartMs: null, segments: [] };
 
-  function listGaps(timeMs: number): readonly SignalGap[] {
+  function listGaps(timeMs: number, startIndex: number): readonly SignalGap[] {
     const startMs = signalLog.getOpenGapStartMs(timeMs);
-    const closedGaps = signalLog.getClosedGaps();
+    const closedGaps = signalLog.getClosedGaps().slice(startIndex);
     return startMs === null ? closedGaps : [...closedGaps, { startMs, endMs: null }];
+  }
+
+  /** Reuses the cached segments up to their last closed gap, unless a change was retracted. */
+  function buildLiveSegments(changes: readonly PhaseChange[], timeMs: number): PhaseSegment[] {
+    const isRetracted = changes[cache.changes.length - 1] !== cache.changes.at(-1);
+    const settledGapCount = isRetracted ? 0 : cache.closedGapCount;
+    const settledUntilMs =
+      signalLog.getClosedGaps()[settledGapCount - 1]?.endMs ?? Number.NEGATIVE_INFINITY;
+    const settledCount =
+      cache.segments.findLastIndex(({ startMs }) => startMs < settledUntilMs) + 1;
+    const phases = changes.map(({ phase, detectedMs }) => ({
+      phase,
+      startMs: Math.max(detectedMs, settledUntilMs),
+    }));
+    return cache.segments
+      .slice(0, settledCount)
+      .concat(buildSegments(phases, listGaps(timeMs, settledGapCount)));
   }
 
   return {
@@ -57,8 +74,7 @@ export function createPhaseTimeline(detector: PhaseDetector, signalLog: SignalLo
         closedGapCount === cache.closedGapCount &&
         openGapStartMs === cache.openGapStartMs;
       if (!isCurrent && changes.length + cache.segments.length > 0) {
-        const phases = changes.map(({ phase, detectedMs }) => ({ phase, startMs: detectedMs }));
-        const segments = buildSegments(phases, listGaps(timeMs));
+        const segments = buildLiveSegments(changes, timeMs);
         cache = { changes, closedGapCount, openGapStartMs, segments };
       }
       return cache.segments;
@@ -66,7 +82,7 @@ export function createPhaseTimeline(detector: PhaseDetector, signalLog: SignalLo
 
     buildSavedSegments(endTimeMs) {
       const phases = buildSavedPhases(detector.getChanges(), endTimeMs);
-      return closeSegments(buildSegments(phases, listGaps(endTimeMs)), endTimeMs);
+      return closeSegments(buildSegments(phases, listGaps(endTimeMs, 0)), endTimeMs);
     },
   };
 }
