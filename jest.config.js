@@ -1,7 +1,14 @@
 const expoPreset = require("jest-expo/jest-preset");
 
 // These packages publish only ES modules or untranspiled source.
-const TRANSFORMED_PACKAGES = ["d3-.*", "internmap", "@shopify/flash-list", "@gorhom", "@notifee"];
+const TRANSFORMED_PACKAGES = [
+  "csv-parse",
+  "d3-.*",
+  "internmap",
+  "@shopify/flash-list",
+  "@gorhom",
+  "@notifee",
+];
 
 module.exports = {
   preset: "jest-expo",
