@@ -8,12 +8,9 @@ interface NumberField {
   scale: number;
 }
 
-const POSITION_FIELDS: NumberField[] = [
+const NUMBER_FIELDS: NumberField[] = [
   { key: "lat", column: "latitude_e7", scale: POINT_SCALES.coordinate },
   { key: "lon", column: "longitude_e7", scale: POINT_SCALES.coordinate },
-];
-
-const NULLABLE_FIELDS: NumberField[] = [
   { key: "altM", column: "altitude_cm", scale: POINT_SCALES.altitude },
   { key: "mslAltM", column: "msl_altitude_cm", scale: POINT_SCALES.altitude },
   { key: "speedMps", column: "speed_cmps", scale: POINT_SCALES.speed },
@@ -22,37 +19,26 @@ const NULLABLE_FIELDS: NumberField[] = [
   { key: "verticalRateMps", column: "vertical_rate_cmps", scale: POINT_SCALES.verticalRate },
 ];
 
-/** A `format()` conversion that consumes its argument and prints nothing. */
-const SKIP_ARGUMENT = "%.0s";
-
 /** A Julian day converts faster than a time with the "unixepoch" modifier. */
-const ISO_TIME = "replace(datetime(2440587.5 + time_ms / 864e5, 'subsec'), ' ', 'T')";
-
-function buildConversion({ key, scale }: NumberField): string {
-  return `,"${key}":%.${Math.round(Math.log10(scale))}f`;
-}
+const JULIAN_DAY = "2440587.5 + time_ms / 864e5";
 
 /**
- * Returns an SQL expression that selects the `format()` template for a row's null columns.
- * `format()` prints null as 0, so a null column needs a template that omits its member.
+ * Returns `concat()` arguments that print `,"altM":1066825e-2`, or nothing for a null column.
+ * The stored integer with an exponent is exact, and faster to print than a decimal fraction.
  */
-function buildTemplate(prefix: string, [field, ...remainingFields]: NumberField[]): string {
-  if (!field) {
-    return `'${prefix}%s}'`;
-  }
-  const withoutField = buildTemplate(prefix + SKIP_ARGUMENT, remainingFields);
-  const withField = buildTemplate(prefix + buildConversion(field), remainingFields);
-  return `iif(${field.column} IS NULL, ${withoutField}, ${withField})`;
+function buildMember({ key, column, scale }: NumberField): string {
+  const printUnlessNull = (text: string): string => `iif(${column} IS NULL, NULL, '${text}')`;
+  const exponent = `e-${Math.round(Math.log10(scale))}`;
+  return [printUnlessNull(`,"${key}":`), column, printUnlessNull(exponent)].join();
 }
 
-// One format() call per point is about 1.5 times as fast as json_object(), and a BLOB result
-// reaches the file without being decoded to a string and encoded again.
+// concat() is faster than json_object() or format(), and a BLOB result reaches the file without
+// being decoded to a string and encoded again.
 const SELECT_POINTS_JSON = `
-  SELECT CAST(group_concat(format(
-    ${buildTemplate(`\n{"t":"%sZ"${POSITION_FIELDS.map(buildConversion).join("")}`, NULLABLE_FIELDS)},
-    ${ISO_TIME},
-    ${[...POSITION_FIELDS, ...NULLABLE_FIELDS].map(({ column, scale }) => `${column} / ${scale}.0`).join()},
-    iif(is_after_resume, ',"afterResume":true', '')
+  SELECT CAST(group_concat(concat(
+    '\n{"t":"', date(${JULIAN_DAY}), 'T', time(${JULIAN_DAY}, 'subsec'), 'Z"',
+    ${NUMBER_FIELDS.map(buildMember).join()},
+    iif(is_after_resume, ',"afterResume":true}', '}')
   )) AS BLOB) AS bytes
   FROM track_points
   WHERE flight_key = (SELECT flight_key FROM flights WHERE id = ?1)
