@@ -5,6 +5,7 @@ import {
   MAX_NOTE_TITLE_LENGTH,
   MAX_ROUTE_LABEL_LENGTH,
 } from "@/constants/limits";
+import { POINT_SCALES } from "@/database/pointCodec";
 import { FLIGHT_STATUSES, LIVE_LAYOUTS, PHASES } from "@/types/flight";
 import { NOTE_TIMINGS } from "@/types/note";
 
@@ -13,6 +14,8 @@ export const SCHEMA_VERSION = 1;
 const MAX_UTC_OFFSET_MIN = 24 * 60;
 /** A quotient of floating-point sums can pass its exact bound by a rounding error. */
 const ROUNDING_TOLERANCE = 1e-6;
+/** Points are stored as scaled integers, which must be safe integers. */
+const MAX_READING = Number.MAX_SAFE_INTEGER / POINT_SCALES.altitude;
 
 /** Reads an absent member as null. */
 function allowMissing<Schema extends z.ZodType>(
@@ -26,7 +29,7 @@ const time = z.iso.datetime({ offset: true });
 const latitude = z.number().min(-90).max(90);
 const longitude = z.number().min(-180).max(180);
 const amount = z.number().min(0);
-const reading = allowMissing(z.number());
+const reading = allowMissing(z.number().min(-MAX_READING).max(MAX_READING));
 /** The parser passes on each element of such an array by itself, and leaves the array empty. */
 const streamedArray = z.array(z.never());
 

@@ -1,5 +1,6 @@
 import { JSONParser, type ParsedTokenInfo, TokenType } from "@streamparser/json";
 import { BackupError } from "@/backup/backupError";
+import { CLOSING_BRACE_BYTE, parseElementRun } from "@/backup/elementRun";
 import { MAX_NESTING_DEPTH, MAX_RETAINED_CHARACTERS, MAX_STRING_LENGTH } from "@/backup/limits";
 
 export type JsonPath = PropertyKey[];
@@ -42,9 +43,18 @@ export function createJsonStream(options: JsonStreamOptions): JsonStream {
   const openLengths: number[] = [];
   let lengthBeforeValue = 0;
   let bytesSinceToken = 0;
+  /** The array that the latest element came from. The parser does not count the elements of a run. */
+  let cursor = { array: [] as unknown[], arrayPath: [] as JsonPath, nextIndex: 0 };
+  let isAfterElement = false;
+
+  function emitElement(element: unknown): void {
+    options.onElement(element, [...cursor.arrayPath, cursor.nextIndex]);
+    cursor.nextIndex += 1;
+  }
 
   parser.onToken = ({ token, value }: ParsedTokenInfo): void => {
     bytesSinceToken = 0;
+    isAfterElement = false;
     if (token === TokenType.COMMA || token === TokenType.COLON) {
       return;
     }
@@ -71,16 +81,36 @@ export function createJsonStream(options: JsonStreamOptions): JsonStream {
       // The parser's `keepStack: false` drops nothing inside a value that is itself selected.
       parent.pop();
       retainedLength = lengthBeforeValue;
-      const parentPath = stack.slice(1).map((entry) => entry.key ?? "");
-      options.onElement(value, [...parentPath, key ?? ""]);
+      if (parent !== cursor.array) {
+        const arrayPath = stack.slice(1).map((entry) => entry.key ?? "");
+        cursor = { array: parent, arrayPath, nextIndex: Number(key) };
+      }
+      emitElement(value);
+      isAfterElement = true;
     }
   };
+
+  /** Feeds the parser up to one closing brace at a time, so that a run can follow any element. */
+  function parseBytes(bytes: Uint8Array): void {
+    let offset = 0;
+    while (offset < bytes.length) {
+      const endOffset = bytes.indexOf(CLOSING_BRACE_BYTE, offset) + 1 || bytes.length;
+      isAfterElement = false;
+      parser.write(bytes.subarray(offset, endOffset));
+      offset = endOffset;
+      const run = isAfterElement ? parseElementRun(bytes.subarray(offset)) : null;
+      for (const element of run?.elements ?? []) {
+        emitElement(element);
+      }
+      offset += run?.byteCount ?? 0;
+    }
+  }
 
   return {
     write(bytes) {
       bytesSinceToken += bytes.length;
       try {
-        parser.write(bytes);
+        parseBytes(bytes);
       } catch (error) {
         throw error instanceof BackupError
           ? error
