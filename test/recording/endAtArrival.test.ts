@@ -83,6 +83,21 @@ test("leaves the ride out of the smoothness", async () => {
   expect((await getDetail()).flight.avgSmoothness).toBeCloseTo(100);
 });
 
+test("keeps the landing when the signal returned only at the stand", async () => {
+  const lostAtMs = toClockMs(flight.events.topOfDescentS);
+  const fixesBeforeLoss = flight.fixes.filter(({ fixTimeMs }) => fixTimeMs < lostAtMs);
+  const { recorder, getDetail } = await beginRecording([
+    ...fixesBeforeLoss,
+    ...buildFixesAfterArrival(),
+  ]);
+
+  await recorder.stop({ shouldEndAtArrival: true });
+
+  const detail = await getDetail();
+  expect(detail.flight.durationS).toBeLessThan(FLIGHT_S + 120);
+  expect(detail.segments.at(-1).phase).toBe("landing");
+});
+
 test("moves a later moment to the end, without its position", async () => {
   const { recorder, getDetail } = await recordUntilHotel();
   await recorder.saveMoment({ ...recorder.captureMoment(), label: "Hotel" });

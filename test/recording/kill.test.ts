@@ -32,12 +32,14 @@ const { fixes } = generateFlight({
  * follows Begin, with what the recorder has reported as stored so far.
  */
 async function recordWithKillPoints(filePath, onKillPoint) {
-  const progress = { flightId: null, fixCount: 0, momentIds: [], isStopping: false };
+  let hasBegun = false;
+  const progress = { flightId: "", fixCount: 0, momentIds: [], isStopping: false };
+  const visitKillPoint = () => (hasBegun ? onKillPoint(progress) : undefined);
   const fileDriver = await openNodeSqlDriver(filePath);
   const driver = observeStatements(fileDriver, async (runStatement) => {
-    await (progress.flightId && onKillPoint(progress));
+    await visitKillPoint();
     const result = await runStatement();
-    await (progress.flightId && onKillPoint(progress));
+    await visitKillPoint();
     return result;
   });
   const database = createSqliteDatabase(() => Promise.resolve(driver));
@@ -45,6 +47,7 @@ async function recordWithKillPoints(filePath, onKillPoint) {
 
   await recorder.begin(UNLABELLED_SETUP);
   progress.flightId = recorder.getState().recording.flight.id;
+  hasBegun = true;
   for (const fix of fixes) {
     await device.deliverFixes([fix]);
     progress.fixCount += 1;
