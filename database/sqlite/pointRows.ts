@@ -4,7 +4,7 @@ import type { SqlDriver } from "@/database/sqlDriver";
 import type { TrackPoint } from "@/types/telemetry";
 
 /** In the order of `EncodedPoint`. */
-const POINT_COLUMNS = [
+export const POINT_COLUMNS = [
   "time_ms",
   "fix_time_ms",
   "received_ms",

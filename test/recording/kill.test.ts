@@ -32,9 +32,8 @@ const { fixes } = generateFlight({
  * follows Begin, with what the recorder has reported as stored so far.
  */
 async function recordWithKillPoints(filePath, onKillPoint) {
-  let hasBegun = false;
   const progress = { flightId: "", fixCount: 0, momentIds: [], isStopping: false };
-  const visitKillPoint = () => (hasBegun ? onKillPoint(progress) : undefined);
+  let visitKillPoint = () => undefined;
   const fileDriver = await openNodeSqlDriver(filePath);
   const driver = observeStatements(fileDriver, async (runStatement) => {
     await visitKillPoint();
@@ -47,7 +46,7 @@ async function recordWithKillPoints(filePath, onKillPoint) {
 
   await recorder.begin(UNLABELLED_SETUP);
   progress.flightId = recorder.getState().recording.flight.id;
-  hasBegun = true;
+  visitKillPoint = () => onKillPoint(progress);
   for (const fix of fixes) {
     await device.deliverFixes([fix]);
     progress.fixCount += 1;
