@@ -1,12 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
+import Animated, { css } from "react-native-reanimated";
 import { ClosingView } from "@/components/breathe/ClosingView";
 import { SessionView } from "@/components/breathe/SessionView";
 import { SetupView } from "@/components/breathe/SetupView";
 import { useBreathingSession } from "@/hooks/useBreathingSession";
-
-const FADE_IN = FadeIn.duration(600);
 
 /** `onDone` replaces the return to the setup view after a session. */
 export function BreatheContent({ onDone }: { onDone?: () => void }): ReactNode {
@@ -17,7 +14,7 @@ export function BreatheContent({ onDone }: { onDone?: () => void }): ReactNode {
   const { plan, status } = session;
   const isActive = status === "running" || status === "paused";
   return (
-    <Animated.View entering={FADE_IN} key={isActive ? "session" : "closing"} style={styles.view}>
+    <Animated.View key={isActive ? "session" : "closing"} style={styles.view}>
       {isActive ? (
         <SessionView session={session} timer={timer} />
       ) : (
@@ -32,4 +29,10 @@ export function BreatheContent({ onDone }: { onDone?: () => void }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ view: { flex: 1 } });
+const styles = css.create({
+  view: {
+    animationDuration: 600,
+    animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+    flex: 1,
+  },
+});
