@@ -97,3 +97,15 @@ test("erasing all of a draft's text removes the draft", async ({ device, page })
 
   await expect.poll(() => readDrafts(device)).toEqual([]);
 });
+
+test("Clear all removes the draft", async ({ page }) => {
+  await expect(getJournalCards(page)).toHaveCount(1);
+  await page.getByRole("tab", { name: "More" }).click();
+  await page.getByRole("button", { name: "Clear all data" }).click();
+  await page.getByRole("textbox", { name: "Type DELETE to confirm" }).fill("DELETE");
+  await pressButton(page, "Clear everything");
+
+  await page.getByRole("tab", { name: "Journal" }).click();
+
+  await expect(page.getByRole("heading", { name: "No notes yet" })).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
+import { usePathname } from "expo-router";
 import { useState } from "react";
 import type { NoteDraft } from "@/database/noteRepository";
 import { useServices } from "@/hooks/useServices";
@@ -45,6 +45,7 @@ function toDraftEntry({ noteId, content, updatedAtMs: timeMs }: NoteDraft): Jour
 /** Lists the drafts and then the notes that match `typedText`. */
 export function useJournalEntries(typedText: string): JournalEntriesState {
   const { database } = useServices();
+  const isEditorOpen = usePathname().startsWith("/note/");
   const [searchText, setSearchText] = useState(typedText);
   const notes = useInfiniteQuery({
     queryKey: ["notes", "search", searchText],
@@ -61,8 +62,9 @@ export function useJournalEntries(typedText: string): JournalEntriesState {
   const drafts = useQuery({
     queryKey: ["drafts", "list"],
     queryFn: () => database.notes.listDrafts(),
-    // The editor above this screen writes its draft on every keystroke.
-    subscribed: useIsFocused(),
+    // An open editor writes its draft on every keystroke. The list beneath it keeps its data.
+    subscribed: !isEditorOpen,
+    gcTime: Number.POSITIVE_INFINITY,
   });
 
   // One search runs at a time, so fast typing queues no work in front of a recording's writes.

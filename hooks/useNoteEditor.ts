@@ -26,6 +26,8 @@ export function useNoteEditor(source: EditorSource): NoteEditorState {
     createDraftWriter(database.notes, noteId, setHasDraftFailure)
   );
 
+  const isUnsaved = hasUnsavedChanges(content, savedNote);
+
   function updateContent(changes: Partial<NoteContent>): void {
     const nextContent = { ...content, ...changes };
     setContent(nextContent);
@@ -48,13 +50,15 @@ export function useNoteEditor(source: EditorSource): NoteEditorState {
     });
   }
 
+  const deleteDraft = (): Promise<void> => database.notes.deleteDraft(noteId);
+
   return {
     content,
-    isUnsaved: hasUnsavedChanges(content, savedNote),
+    isUnsaved,
     hasDraftFailure,
     updateContent,
-    saveNote: () => draftWriter.close(writeNote),
+    saveNote: () => draftWriter.close(isUnsaved ? writeNote : deleteDraft),
     deleteNote: () => draftWriter.close(() => database.notes.deleteNote(noteId)),
-    discardChanges: () => draftWriter.close(() => database.notes.deleteDraft(noteId)),
+    discardChanges: () => draftWriter.close(deleteDraft),
   };
 }

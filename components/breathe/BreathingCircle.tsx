@@ -20,9 +20,9 @@ interface DiscSpec {
 
 /** Two halos and the core, which stays opaque and wide enough for the cue. */
 const DISCS: DiscSpec[] = [
-  { scales: [0.58, 0.9], opacity: 0.18, fadedOpacity: 0 },
-  { scales: [0.55, 0.8], opacity: 0.34, fadedOpacity: 0 },
-  { scales: [0.52, 0.69], opacity: 1, fadedOpacity: 1 },
+  { scales: [0.6, 0.91], opacity: 0.18, fadedOpacity: 0 },
+  { scales: [0.57, 0.82], opacity: 0.34, fadedOpacity: 0 },
+  { scales: [0.54, 0.72], opacity: 1, fadedOpacity: 1 },
 ];
 
 interface BreathingCircleProps {

@@ -10,14 +10,14 @@ interface CircleStageProps {
 }
 
 /** A smaller circle would be clutter, so a crowded screen shows none. */
-const MIN_VISIBLE_SIZE = 96;
+const MIN_VISIBLE_SIZE = 72;
 
 /** Takes the free height of a screen and centers the largest circle that fits. */
 export function CircleStage({ minSize = 1, maxSize, renderCircle }: CircleStageProps): ReactNode {
   const [stage, onLayout] = useLayoutSize();
   const size = stage ? Math.floor(Math.min(stage.width, stage.height, maxSize)) : 0;
   return (
-    <View onLayout={onLayout} style={{ flexGrow: 1, minHeight: minSize }}>
+    <View onLayout={onLayout} style={{ flexGrow: 1, maxHeight: maxSize, minHeight: minSize }}>
       <View style={[StyleSheet.absoluteFill, styles.center]}>
         {size >= MIN_VISIBLE_SIZE ? renderCircle(size) : null}
       </View>

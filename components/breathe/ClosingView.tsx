@@ -33,7 +33,7 @@ export function ClosingView({ session, status, onRestart, onDone }: ClosingViewP
 
   return (
     <>
-      <ScreenScrollView alwaysBounceVertical={false}>
+      <ScreenScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <RestingCircle icon={status === "finished" ? "checkmark" : "leaf"} />
         <View style={styles.texts}>
           <AppText isCentered role="heading" variant="title">
@@ -69,6 +69,7 @@ export function ClosingView({ session, status, onRestart, onDone }: ClosingViewP
 }
 
 const styles = StyleSheet.create({
+  content: { justifyContent: "center" },
   texts: { alignSelf: "center", gap: SPACE.sm, marginBottom: SPACE.md, maxWidth: 340 },
   summary: { flexDirection: "row", gap: SPACE.sm, paddingVertical: SPACE.md },
   readout: { alignItems: "center", flex: 1 },

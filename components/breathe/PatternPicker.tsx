@@ -7,11 +7,12 @@ import { AppText } from "@/components/ui/AppText";
 import { PressableCard } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { SPACE } from "@/constants/layout";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { createStyleHook, usePalette } from "@/hooks/usePalette";
 import { translate } from "@/i18n/translate";
 import { BREATHING_PATTERNS, type BreathingPattern } from "@/types/settings";
 
-const WAVE = { width: 104, height: 24, padding: 2 };
+const WAVE = { height: 24, padding: 2 };
 
 interface PatternPickerProps {
   selectedPattern: BreathingPattern;
@@ -51,22 +52,26 @@ export function PatternPicker({ selectedPattern, onChange }: PatternPickerProps)
 
 /** Plots how full the lungs are over one cycle. */
 function PatternWave({ pattern, color }: { pattern: BreathingPattern; color: string }): ReactNode {
-  const { width, height, padding } = WAVE;
+  const { height, padding } = WAVE;
+  const [size, onLayout] = useLayoutSize();
+  const width = size?.width ?? 0;
   const { durationMs, timesMs, fullnesses } = getBreathingCycle(pattern);
   const drawWave = line<number>()
     .x((timeMs) => padding + ((width - 2 * padding) * timeMs) / durationMs)
     .y((_timeMs, index) => height - padding - (height - 2 * padding) * (fullnesses[index] ?? 0))
     .curve(curveBumpX);
   return (
-    <Svg height={height} width={width}>
-      <Path
-        d={drawWave(timesMs) ?? ""}
-        fill="none"
-        stroke={color}
-        strokeLinecap="round"
-        strokeWidth={2.5}
-      />
-    </Svg>
+    <View onLayout={onLayout} style={{ height }}>
+      <Svg height={height} width="100%">
+        <Path
+          d={drawWave(timesMs) ?? ""}
+          fill="none"
+          stroke={color}
+          strokeLinecap="round"
+          strokeWidth={2.5}
+        />
+      </Svg>
+    </View>
   );
 }
 

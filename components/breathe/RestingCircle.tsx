@@ -10,7 +10,7 @@ const ICON_SIZE_RATIO = 0.28;
 export function RestingCircle({ icon }: { icon: IconName }): ReactNode {
   return (
     <CircleStage
-      maxSize={280}
+      maxSize={300}
       renderCircle={(size) => (
         <BreathingCircle size={size}>
           <Icon color={ON_HUE} name={icon} size={Math.round(size * ICON_SIZE_RATIO)} />

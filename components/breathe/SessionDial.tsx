@@ -54,7 +54,7 @@ export function SessionDial({
       <BreathingCircle fullness={fullness} size={size}>
         <AppText
           color={ON_HUE}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1}
           style={getFontStyle(size * CUE_SIZE_RATIO)}
           variant="title"
         >

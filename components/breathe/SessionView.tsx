@@ -64,6 +64,10 @@ export function SessionView({ session, timer }: SessionViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACE.sm, paddingHorizontal: SPACE.xxl },
+  content: {
+    justifyContent: "space-between",
+    paddingBottom: SPACE.sm,
+    paddingHorizontal: SPACE.xxl,
+  },
   timeLeft: { fontSize: 28, lineHeight: 32 },
 });

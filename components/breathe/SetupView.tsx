@@ -25,7 +25,7 @@ export function SetupView({ onStart }: { onStart: (plan: BreathingPlan) => void 
     <>
       <ScreenScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={{ paddingBottom: SPACE.sm }}
+        contentContainerStyle={{ justifyContent: "center", paddingBottom: SPACE.sm }}
       >
         <RestingCircle icon="leaf" />
         <PatternPicker
@@ -34,6 +34,7 @@ export function SetupView({ onStart }: { onStart: (plan: BreathingPlan) => void 
         />
         <SegmentedControl
           getValueLabel={(value) => translate("units.duration.minutes", { minutes: value })}
+          hue="teal"
           label={translate("breathe.length")}
           onChange={(lastMinutes) => rememberChoice({ lastMinutes })}
           selectedValue={minutes}

@@ -28,14 +28,12 @@ export function NoteEditor({ source }: { source: EditorSource }): ReactNode {
   const [hasRefusedSave, setHasRefusedSave] = useState(false);
   const isBlank = isBlankNote(editor.content);
 
-  function closeEditor(message: string): void {
-    showToast("success", message);
-    guard.leave(leaveScreen);
-  }
+  // A callback that is passed to `mutate` is dropped if the user has already left the screen.
+  const leaveOnSuccess = { onSuccess: () => guard.leave(leaveScreen) };
 
   const save = useMutation({
     mutationFn: editor.saveNote,
-    onSuccess: () => closeEditor(translate("journal.editor.saved")),
+    onSuccess: () => showToast("success", translate("journal.editor.saved")),
     onError() {
       guard.cancelLeave();
       showSaveFailure();
@@ -43,7 +41,7 @@ export function NoteEditor({ source }: { source: EditorSource }): ReactNode {
   });
   const deletion = useMutation({
     mutationFn: editor.deleteNote,
-    onSuccess: () => closeEditor(translate("journal.delete.done")),
+    onSuccess: () => showToast("success", translate("journal.delete.done")),
     onError: () => showToast("failure", translate("journal.delete.failed")),
   });
   const discard = useMutation({
@@ -63,7 +61,7 @@ export function NoteEditor({ source }: { source: EditorSource }): ReactNode {
       titleRef.current?.focus();
       AccessibilityInfo.announceForAccessibility(translate("journal.editor.blank"));
     } else {
-      save.mutate();
+      save.mutate(undefined, leaveOnSuccess);
     }
   }
 
@@ -89,7 +87,9 @@ export function NoteEditor({ source }: { source: EditorSource }): ReactNode {
         subtitle={savedNote ? <CreationTime timeMs={savedNote.createdAtMs} /> : null}
         title={translate(savedNote ? "journal.editor.editTitle" : "journal.newNote")}
       >
-        {savedNote || isDraftRestored ? <DeleteNoteButton onConfirm={deletion.mutate} /> : null}
+        {savedNote || isDraftRestored ? (
+          <DeleteNoteButton onConfirm={() => deletion.mutate(undefined, leaveOnSuccess)} />
+        ) : null}
       </StackHeader>
       <KeyboardForm footer={footer}>
         <DraftBanner source={source} />

@@ -63,6 +63,7 @@ export function NoteFields({
       <Section title={translate("journal.editor.timing")} titleVariant="label">
         <SegmentedControl
           getValueLabel={(timing) => translate(`journal.timings.${timing}`)}
+          hue="violet"
           label={translate("journal.editor.timing")}
           onChange={(timing) => onChange({ timing })}
           selectedValue={content.timing}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { HUES, type Hue, ON_HUE } from "@/constants/colors";
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/constants/layout";
 import { createStyleHook, usePalette } from "@/hooks/usePalette";
 
@@ -11,6 +12,8 @@ interface SegmentedControlProps<Value> {
   selectedValue: Value;
   getValueLabel: (value: Value) => string;
   onChange: (value: Value) => void;
+  /** Replaces the accent color of the selected segment. */
+  hue?: Hue;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -19,9 +22,12 @@ export function SegmentedControl<Value extends string | number>({
   selectedValue,
   getValueLabel,
   onChange,
+  hue,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const selectedStyle = { backgroundColor: hue ? HUES[hue].fill : palette.accent };
+  const selectedTextColor = hue ? ON_HUE : palette.onAccent;
   return (
     <View aria-label={label} role="radiogroup" style={styles.track}>
       {values.map((value) => {
@@ -35,9 +41,9 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.segment}
           >
             {({ pressed }) => (
-              <View style={[styles.pill, pressed && styles.pressed, isSelected && styles.selected]}>
+              <View style={[styles.pill, pressed && styles.pressed, isSelected && selectedStyle]}>
                 <AppText
-                  color={isSelected ? palette.onAccent : palette.secondaryText}
+                  color={isSelected ? selectedTextColor : palette.secondaryText}
                   isCentered
                   variant="segment"
                 >
@@ -68,5 +74,4 @@ const useStyles = createStyleHook((palette) => ({
     paddingVertical: SPACE.xs,
   },
   pressed: { backgroundColor: palette.border },
-  selected: { backgroundColor: palette.accent },
 }));

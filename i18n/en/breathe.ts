@@ -1,8 +1,8 @@
 export const breathe = {
   pattern: "Pattern",
   patterns: {
-    box: { name: "Box", summary: "In 4, hold 4, out 4, hold 4" },
-    f478: { name: "4-7-8", summary: "In 4, hold 7, out 8" },
+    box: { name: "Box", summary: "In 4 s, hold 4 s,\nout 4 s, hold 4 s" },
+    f478: { name: "4-7-8", summary: "In 4 s, hold 7 s,\nout 8 s" },
   },
   length: "Length",
   minutes: { one: "1 minute", other: "%{count} minutes" },
