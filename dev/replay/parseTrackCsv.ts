@@ -16,6 +16,9 @@ type Column = (typeof COLUMNS)[number];
 
 /** An empty `accuracy_m` means that the source has no such field. */
 const DEFAULT_ACCURACY_M = 10;
+/** In 1973. Any time in epoch seconds is smaller. */
+const MIN_EPOCH_MS = 1e11;
+const MAX_QUOTED_LENGTH = 100;
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 /** Excludes exponents, with which a spreadsheet rounds a timestamp to a few digits. */
 const TIMESTAMP_PATTERN = /^-?\d{1,15}(\.\d+)?$/;
@@ -55,7 +58,7 @@ function parseHeader({ cells, lineNumber }: Row, fileName: string): string[] {
   const names = cells.map((cell) => cell.toLowerCase());
   const missingColumn = REQUIRED_COLUMNS.find((column) => !names.includes(column));
   if (missingColumn) {
-    const reason = `missing from the header; expected "${REQUIRED_COLUMNS.join(",")}"`;
+    const reason = `expected the header "${REQUIRED_COLUMNS.join(",")}", received "${cells.join(",").slice(0, MAX_QUOTED_LENGTH)}"`;
     throw createError(fileName, lineNumber, missingColumn, reason);
   }
   const repeatedColumn = COLUMNS.find((name) => names.indexOf(name) !== names.lastIndexOf(name));
@@ -73,7 +76,7 @@ function parseFix(row: Row, header: string[], greatestTimestampMs: number, fileN
     throw createError(fileName, lineNumber, column, reason);
   }
 
-  function readOptional(column: Column): number | null {
+  function readNumber(column: Column): number | null {
     const cell = cells[header.indexOf(column)] ?? "";
     if (cell === "") {
       return null;
@@ -87,25 +90,26 @@ function parseFix(row: Row, header: string[], greatestTimestampMs: number, fileN
     return Number(cell);
   }
 
-  function readRequired(column: Column): number {
-    const value = readOptional(column);
-    if (value === null) {
-      throw createError(fileName, lineNumber, column, "expected a value, received an empty cell");
-    }
-    return value;
+  const fixTimeMs = readNumber("timestamp_ms");
+  if (fixTimeMs === null) {
+    throw createError(
+      fileName,
+      lineNumber,
+      "timestamp_ms",
+      "expected a time, received an empty cell"
+    );
   }
-
-  const fixTimeMs = readRequired("timestamp_ms");
   return {
     fixTimeMs,
-    receivedMs: readOptional("received_ms") ?? Math.max(greatestTimestampMs, fixTimeMs),
-    latitudeDeg: readRequired("latitude"),
-    longitudeDeg: readRequired("longitude"),
-    altitudeM: readOptional("altitude_m"),
+    receivedMs: readNumber("received_ms") ?? Math.max(greatestTimestampMs, fixTimeMs),
+    // A fix without a position is stored as rejected.
+    latitudeDeg: readNumber("latitude") ?? Number.NaN,
+    longitudeDeg: readNumber("longitude") ?? Number.NaN,
+    altitudeM: readNumber("altitude_m"),
     mslAltitudeM: null,
-    speedMps: readOptional("speed_mps"),
-    headingDeg: readOptional("heading_deg"),
-    accuracyM: readOptional("accuracy_m") ?? DEFAULT_ACCURACY_M,
+    speedMps: readNumber("speed_mps"),
+    headingDeg: readNumber("heading_deg"),
+    accuracyM: readNumber("accuracy_m") ?? DEFAULT_ACCURACY_M,
   };
 }
 
@@ -113,13 +117,19 @@ function parseFix(row: Row, header: string[], greatestTimestampMs: number, fileN
 export function parseTrackCsv(text: string, fileName: string): Fix[] {
   const [headerRow = { cells: [], lineNumber: 1 }, ...rows] = parseRows(text, fileName);
   const header = parseHeader(headerRow, fileName);
-  if (rows.length === 0) {
+  const [firstRow] = rows;
+  if (!firstRow) {
     throw createError(fileName, headerRow.lineNumber + 1, 1, "expected a row after the header");
   }
   let greatestTimestampMs = Number.NEGATIVE_INFINITY;
-  return rows.map((row) => {
+  const fixes = rows.map((row) => {
     const fix = parseFix(row, header, greatestTimestampMs, fileName);
     greatestTimestampMs = Math.max(greatestTimestampMs, fix.fixTimeMs);
     return fix;
   });
+  if (greatestTimestampMs < MIN_EPOCH_MS) {
+    const reason = `expected epoch milliseconds, but the greatest value is ${greatestTimestampMs}; multiply epoch seconds by 1000`;
+    throw createError(fileName, firstRow.lineNumber, "timestamp_ms", reason);
+  }
+  return fixes;
 }
