@@ -35,4 +35,6 @@ export async function captureScreen(page: Page, name: string, prepare?: () => Pr
     }
   }
   await withLargeText(page, () => savePicture("large-text"));
+  // In a browser, insets give the toast library's empty container a height that blocks clicks.
+  await session.send("Emulation.setSafeAreaInsetsOverride", { insets: {} });
 }

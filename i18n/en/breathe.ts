@@ -1,8 +1,8 @@
 export const breathe = {
   pattern: "Pattern",
   patterns: {
-    box: { name: "Box", summary: "In 4 s, hold 4 s,\nout 4 s, hold 4 s" },
-    f478: { name: "4-7-8", summary: "In 4 s, hold 7 s,\nout 8 s" },
+    box: { name: "Box", summary: "In 4 s, hold\u00a04\u00a0s,\nout 4 s, hold\u00a04\u00a0s" },
+    f478: { name: "4-7-8", summary: "In 4 s, hold\u00a07\u00a0s,\nout 8 s" },
   },
   length: "Length",
   minutes: { one: "1 minute", other: "%{count} minutes" },
@@ -34,6 +34,6 @@ export const breathe = {
         "It stops when you leave Wingtrace or lock your phone. Start again whenever you like.",
     },
     time: "Time",
-    breaths: "Full breaths",
+    breaths: "Breaths",
   },
 };
