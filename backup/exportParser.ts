@@ -100,8 +100,8 @@ export function createExportParser(): ExportParser {
 
   /** Other formats have a `schemaVersion` too, so it identifies an export only beside our members. */
   function isExport(): boolean {
-    const hasVersion = typeof root.get("schemaVersion") === "number";
-    return hasValidRecord || (hasVersion && (root.has("flights") || root.has("settings")));
+    const hasOwnMember = root.has("flights") || root.has("settings");
+    return hasValidRecord || (root.has("schemaVersion") && hasOwnMember);
   }
 
   function assertSupportedVersion(): void {

@@ -1,12 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
-import { usePreventRemove } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { TextField } from "@/components/ui/TextField";
+import { UnsavedTextGuard } from "@/components/ui/UnsavedTextGuard";
 import { SPACE } from "@/constants/layout";
 import { useServices } from "@/hooks/useServices";
 import { translate } from "@/i18n/translate";
@@ -56,10 +55,7 @@ export function SupportForm(): ReactNode {
           ? translate("more.about.sendHint", { email: supportEmail })
           : translate("more.about.sendHintWithoutAddress")}
       </AppText>
-      <DiscardMessageDialog
-        hasUnsentText={message.trim() !== "" && !isInMailApp}
-        onDiscard={() => setMessage("")}
-      />
+      <UnsavedTextGuard isEnabled={message.trim() !== "" && !isInMailApp} />
     </View>
   );
 }
@@ -80,33 +76,6 @@ function NoMailAppBanner({ supportEmail }: { supportEmail: string | null }): Rea
         ) : null}
       </Banner>
     </View>
-  );
-}
-
-interface DiscardMessageDialogProps {
-  hasUnsentText: boolean;
-  onDiscard: () => void;
-}
-
-/** Asks before the screen is left. */
-function DiscardMessageDialog({ hasUnsentText, onDiscard }: DiscardMessageDialogProps): ReactNode {
-  const [blockedExit, setBlockedExit] = useState<{ repeat: () => void } | null>(null);
-  usePreventRemove(hasUnsentText, setBlockedExit);
-  return (
-    <ConfirmDialog
-      cancelLabel={translate("common.discardChanges.cancel")}
-      confirmLabel={translate("common.discardChanges.confirm")}
-      isDestructive
-      isOpen={blockedExit !== null}
-      message={translate("more.about.discardMessage")}
-      onCancel={() => setBlockedExit(null)}
-      onConfirm={() => {
-        setBlockedExit(null);
-        onDiscard();
-        blockedExit?.repeat();
-      }}
-      title={translate("more.about.discardTitle")}
-    />
   );
 }
 

@@ -20,8 +20,6 @@ export const more = {
       "Send opens a draft to %{email} in your mail app. Nothing leaves until you send it there.",
     sendHintWithoutAddress:
       "This version of Wingtrace has no support address. Send opens a draft in your mail app, and you choose who gets it.",
-    discardTitle: "Discard your message?",
-    discardMessage: "It hasn’t been sent.",
     subject: "Wingtrace %{version} feedback",
     noMailAppTitle: "Couldn’t open a mail app",
     noMailAppMessage: "Set one up and try again, or copy your message and write to:",
