@@ -28,7 +28,7 @@ export function deletePickedCopies(): void {
   if (Platform.OS !== "ios") {
     return;
   }
-  for (const entry of new Directory(Paths.document.parentDirectory, "tmp").list()) {
+  for (const entry of new Directory(Paths.document, "..", "tmp").list()) {
     if (entry.name.endsWith("-Inbox")) {
       entry.delete();
     }

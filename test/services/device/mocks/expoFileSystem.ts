@@ -10,7 +10,7 @@ class Entry {
   uri: string;
 
   constructor(...segments) {
-    this.uri = segments.map((segment) => segment.uri ?? segment).join("/");
+    this.uri = new URL(segments.map((segment) => segment.uri ?? segment).join("/")).href;
   }
 
   get name() {
@@ -71,10 +71,6 @@ export class Directory extends Entry {
 
   get exists() {
     return this.descendantUris.length > 0;
-  }
-
-  get parentDirectory() {
-    return new Directory(posix.dirname(this.uri));
   }
 
   /** A document provider returns an opaque URI that contains neither the directory nor the name. */
