@@ -8,7 +8,7 @@ import type { TimeRange } from "@/types/graphics";
 const MIN_GAP_RATIO = 0.015;
 const MIN_BLOCK_RATIO = 0.02;
 /** Short gaps are hatched together where they take this share of the time. */
-const MIN_CLUSTER_LOSS_RATIO = 0.1;
+const MIN_CLUSTER_LOSS_RATIO = 0.2;
 
 export interface RatioRange {
   /** Identifies the range while a recording goes on and its ratios change. */

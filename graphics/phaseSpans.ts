@@ -32,9 +32,10 @@ export function listPhaseSpans(
   return spans;
 }
 
-/** Lists the detected phases. Each one includes the gaps that interrupt or follow it. */
+/** Lists the detected phases. A gap counts toward a phase only when that phase resumes. */
 export function listKnownPhaseSpans(segments: readonly PhaseSegment[], endMs: number): PhaseSpan[] {
-  return listPhaseSpans(segments, endMs, Number.POSITIVE_INFINITY);
+  const knownSegments = segments.filter(({ phase }) => phase !== "unknown");
+  return listPhaseSpans(knownSegments, endMs, 0);
 }
 
 /** Returns the phase at `timeMs`, or null before the first span. */

@@ -115,6 +115,6 @@ const useStyles = createStyleHook((palette) => ({
   dot: { borderRadius: RADIUS.pill, height: 10, width: 10 },
   name: { flexGrow: 1 },
   time: { fontVariant: ["tabular-nums"] },
-  duration: { fontVariant: ["tabular-nums"], minWidth: 80, textAlign: "right" },
+  duration: { fontVariant: ["tabular-nums"], minWidth: 88, textAlign: "right" },
   footnote: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 }));

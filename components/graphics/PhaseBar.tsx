@@ -36,10 +36,10 @@ function describePhases(segments: readonly PhaseSegment[], endMs: number): strin
   return translate(phases ? "graphics.phaseBar.summary" : "graphics.phaseBar.empty", { phases });
 }
 
-function Hatch({ id, color }: { id: string; color: string }): ReactNode {
+function Hatch({ id, color, width }: { id: string; color: string; width: number }): ReactNode {
   return (
     <Pattern height={HATCH_SIZE} id={id} patternUnits="userSpaceOnUse" width={HATCH_SIZE}>
-      <Path d={HATCH_PATH} stroke={color} strokeWidth={1.5} />
+      <Path d={HATCH_PATH} stroke={color} strokeWidth={width} />
     </Pattern>
   );
 }
@@ -68,8 +68,8 @@ export function PhaseBar({ segments, startMs, endMs }: PhaseBarProps): ReactNode
     >
       <Svg height={BAR_HEIGHT} width="100%">
         <Defs>
-          <Hatch color={palette.phases.unknown} id={gapId} />
-          <Hatch color={palette.card} id={intermittentId} />
+          <Hatch color={palette.phases.unknown} id={gapId} width={1.5} />
+          <Hatch color={palette.card} id={intermittentId} width={1} />
         </Defs>
         {blocks.map((block) => (
           <Rect {...getRectProps(block)} fill={getFill(block.phase)} key={block.startMs} />

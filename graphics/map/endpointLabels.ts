@@ -2,9 +2,10 @@ import { clamp } from "@/graphics/math";
 import type { Point, Size } from "@/types/graphics";
 
 export const LABEL_HEIGHT_PX = 22;
-const MAX_LABEL_WIDTH_PX = 140;
-const AVERAGE_CHARACTER_WIDTH_PX = 7.5;
-const LABEL_PADDING_PX = 14;
+const MAX_LABEL_WIDTH_PX = 130;
+/** Generous, so that capitals and CJK characters also fit. */
+const MAX_CHARACTER_WIDTH_PX = 9;
+const LABEL_PADDING_PX = 32;
 const MARKER_CLEARANCE_PX = 11;
 const EDGE_MARGIN_PX = 4;
 const OBSTACLE_MARGIN_PX = 4;
@@ -31,6 +32,14 @@ function listCandidateBoxes({ x, y }: Point, width: number, size: Size): LabelBo
   ];
 }
 
+function overlaps(first: LabelBox, second: LabelBox): boolean {
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    Math.abs(first.y - second.y) < LABEL_HEIGHT_PX
+  );
+}
+
 function countConflicts(box: LabelBox, obstacles: readonly Point[], size: Size): number {
   const right = box.x + box.width;
   const bottom = box.y + LABEL_HEIGHT_PX;
@@ -46,30 +55,29 @@ function countConflicts(box: LabelBox, obstacles: readonly Point[], size: Size):
   ).length;
 }
 
-/** Returns points that cover the box, so that the next label avoids it. */
-function sampleBox({ x, y, width }: LabelBox): Point[] {
-  return Array.from({ length: Math.ceil(width / 4) }, (_value, index) => ({
-    x: x + index * 4,
-    y: y + (index % 2) * LABEL_HEIGHT_PX,
-  }));
-}
-
 /** Puts each label on the side of its anchor where it covers the fewest `routePoints`. */
 export function placeLabels<Label extends EndpointLabel>(
   labels: readonly Label[],
   routePoints: readonly Point[],
   size: Size
 ): (Label & { box: LabelBox })[] {
-  const obstacles = [...routePoints];
+  const placedBoxes: LabelBox[] = [];
+  const getCost = (box: LabelBox): number =>
+    placedBoxes.some((placedBox) => overlaps(box, placedBox))
+      ? Number.POSITIVE_INFINITY
+      : countConflicts(box, routePoints, size);
+
   return labels.map((label) => {
-    const textWidth = label.text.length * AVERAGE_CHARACTER_WIDTH_PX + LABEL_PADDING_PX;
-    const width = Math.min(MAX_LABEL_WIDTH_PX, Math.ceil(textWidth * 1.25));
-    const box = listCandidateBoxes(label.anchor, width, size).reduce((best, candidate) =>
-      countConflicts(candidate, obstacles, size) < countConflicts(best, obstacles, size)
-        ? candidate
-        : best
+    const textWidth = label.text.length * MAX_CHARACTER_WIDTH_PX + LABEL_PADDING_PX;
+    const candidates = listCandidateBoxes(
+      label.anchor,
+      Math.min(MAX_LABEL_WIDTH_PX, textWidth),
+      size
     );
-    obstacles.push(...sampleBox(box));
+    const box = candidates.reduce((best, candidate) =>
+      getCost(candidate) < getCost(best) ? candidate : best
+    );
+    placedBoxes.push(box);
     return { ...label, box };
   });
 }

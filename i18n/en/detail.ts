@@ -45,7 +45,7 @@ export const detail = {
     row: "%{phase}, from %{time}, %{duration}",
     empty: "No phases were detected on this flight.",
     coverage: "GPS covered %{percent}% of this flight.",
-    gaps: "Hatching marks the time without it.",
+    gaps: "Hatching marks where the signal dropped out.",
   },
   moments: {
     title: "Moments",

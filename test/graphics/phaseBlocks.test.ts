@@ -13,11 +13,16 @@ function layOut(durations) {
 }
 
 test("a phase that gaps interrupt is listed once, with the gaps in its duration", () => {
-  const segments = createSegments([["climb", 20], ...INTERMITTENT_CRUISE, ["descent", 20]]);
+  const segments = createSegments([
+    ["climb", 20],
+    ...INTERMITTENT_CRUISE,
+    ["cruise", 1],
+    ["descent", 20],
+  ]);
   expect(listKnownPhaseSpans(segments, segments.at(-1).endMs)).toEqual(
     createSegments([
       ["climb", 20],
-      ["cruise", 1000],
+      ["cruise", 1001],
       ["descent", 20],
     ])
   );
@@ -68,4 +73,12 @@ test("the open segment of a recording reaches the end of the bar", () => {
 
 test("a range of no duration has no blocks", () => {
   expect(layOutPhaseBar([], { startMs: 0, endMs: 0 }).blocks).toEqual([]);
+});
+
+test("a phase does not last through a gap that never ends", () => {
+  const segments = createSegments([
+    ["takeoff", 1],
+    ["unknown", 59],
+  ]);
+  expect(listKnownPhaseSpans(segments, HOUR_MS)).toEqual(segments.slice(0, 1));
 });

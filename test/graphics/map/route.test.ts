@@ -89,3 +89,9 @@ test("a label takes the side of its endpoint that the route leaves free", () => 
   const [{ box }] = placeLabels([{ text: "Oslo", anchor }], routePoints, MAP_SIZE);
   expect(box.x + box.width).toBeLessThan(anchor.x);
 });
+
+test("the labels of a round trip take different sides", () => {
+  const label = { text: "Amsterdam", anchor: { x: 180, y: 100 } };
+  const [first, second] = placeLabels([label, label], [], MAP_SIZE);
+  expect(second.box.x + second.box.width).toBeLessThan(first.box.x);
+});
