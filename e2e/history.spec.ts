@@ -29,7 +29,7 @@ test("acceptance 8: deleting a flight removes its points, unlinks its note and l
 
   await openHistory(page);
   await dragFinger(getFlightRow(page, TITLE), [0.8, 0.5], [0.3, 0.5]);
-  await getButton(page, "Delete flight").tap();
+  await getButton(page, "Delete flight").click();
   await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
 
   await expect(page.getByText("Your flights will appear here")).toBeVisible();

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { type AccessibilityActionEvent, type LayoutChangeEvent, View } from "react-native";
 import {
   GestureDetector,
@@ -30,10 +30,17 @@ interface ProfileScrubberProps {
 }
 
 export function ProfileScrubber(props: ProfileScrubberProps): ReactNode {
-  const { range, moments, cursorMs, plotWidth, valueText, onSelect, onLayout, children } = props;
+  const { range, moments, cursorMs, valueText, onSelect, onLayout, children } = props;
+
+  // The gestures read the props through a ref, because a new callback would reconfigure them.
+  const propsRef = useRef(props);
+  useEffect(() => {
+    propsRef.current = props;
+  }, [props]);
 
   function selectAtTouch({ x }: { x: number }): void {
-    onSelect(getCursorMsAt(x - AXIS_WIDTH, plotWidth, moments, range));
+    const latest = propsRef.current;
+    latest.onSelect(getCursorMsAt(x - AXIS_WIDTH, latest.plotWidth, latest.moments, latest.range));
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {

@@ -32,6 +32,6 @@ test("history full", async ({ app, device, page }) => {
   await captureScreen(page, "history-full");
   await dragFinger(page.getByRole("button", { name: / · / }).first(), [0.8, 0.5], [0.3, 0.5]);
   await captureScreen(page, "history-swiped");
-  await getButton(page, "Delete flight").tap();
+  await getButton(page, "Delete flight").click();
   await captureScreen(page, "history-delete");
 });
