@@ -20,5 +20,4 @@ export const DNA_BACKDROPS: readonly DnaBackdrop[] = [
   { inner: "#621f73", outer: "#250a2d" },
   { inner: "#37434e", outer: "#0e1318" },
   { inner: "#7a2020", outer: "#2d0a0a" },
-  { inner: "#4d4710", outer: "#1d1b05" },
 ];

@@ -99,6 +99,22 @@ test("scrolling reaches the oldest of several pages of flights", async ({ app, d
   }).toPass();
 });
 
+test("a swipe with a pointer reveals Delete without opening the flight", async ({
+  app,
+  device,
+  page,
+}) => {
+  await app.launch({ path: "/history" });
+  await device.recordFlight(ROUTE, createFlightFixes().slice(0, 10));
+  await getFlightRow(page, TITLE).hover();
+  const { x, y, height } = await getFlightRow(page, TITLE).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + 50, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+  await getButton(page, "Delete flight").click();
+  await expect(page).toHaveURL("/history");
+});
+
 test.describe("a long press", () => {
   test.beforeEach(async ({ app, device, page }) => {
     await app.launch({ path: "/history" });

@@ -16,7 +16,7 @@ export function DnaSection({ dna, onShare }: { dna: FlightDna; onShare: () => vo
     <Section title={translate("detail.dna.title")}>
       <Card style={styles.card}>
         <FlightDnaGraphic dna={dna} size={GRAPHIC_SIZE} />
-        <AppText isCentered style={styles.legend} tone="secondaryText" variant="caption">
+        <AppText isCentered tone="secondaryText" variant="caption">
           {translate("detail.dna.legend")}
         </AppText>
         <Button
@@ -31,7 +31,6 @@ export function DnaSection({ dna, onShare }: { dna: FlightDna; onShare: () => vo
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: "center", gap: SPACE.md, paddingHorizontal: SPACE.md },
-  legend: { fontSize: 11.5 },
-  button: { alignSelf: "stretch" },
+  card: { alignItems: "center", gap: SPACE.md, paddingHorizontal: SPACE.sm },
+  button: { alignSelf: "stretch", marginHorizontal: SPACE.sm },
 });

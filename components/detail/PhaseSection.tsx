@@ -39,15 +39,16 @@ function PhaseRow({ span, utcOffsetMin, onJump }: PhaseRowProps): ReactNode {
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <View style={[styles.dot, { backgroundColor: palette.phases[span.phase] }]} />
-      <AppText style={styles.name} variant="bodyStrong">
-        {phase}
-      </AppText>
-      <AppText style={styles.time} tone="secondaryText" variant="small">
-        {time}
-      </AppText>
-      <AppText style={styles.duration} variant="small">
-        {duration}
-      </AppText>
+      <AppText variant="bodyStrong">{phase}</AppText>
+      <View style={styles.figures}>
+        {" "}
+        <AppText style={styles.time} tone="secondaryText" variant="small">
+          {time}
+        </AppText>
+        <AppText style={styles.duration} variant="small">
+          {duration}
+        </AppText>
+      </View>
     </Pressable>
   );
 }
@@ -113,7 +114,7 @@ const useStyles = createStyleHook((palette) => ({
   },
   pressed: { backgroundColor: palette.border },
   dot: { borderRadius: RADIUS.pill, height: 10, width: 10 },
-  name: { flexGrow: 1 },
+  figures: { columnGap: SPACE.md, flexDirection: "row", marginLeft: "auto" },
   time: { fontVariant: ["tabular-nums"] },
   duration: { fontVariant: ["tabular-nums"], minWidth: 88, textAlign: "right" },
   footnote: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },

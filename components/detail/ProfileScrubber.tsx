@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from "react";
+import type { ReactNode } from "react";
 import { type AccessibilityActionEvent, type LayoutChangeEvent, View } from "react-native";
 import {
   GestureDetector,
@@ -30,17 +30,10 @@ interface ProfileScrubberProps {
 }
 
 export function ProfileScrubber(props: ProfileScrubberProps): ReactNode {
-  const { range, moments, cursorMs, valueText, onSelect, onLayout, children } = props;
-
-  // The gestures read the props through a ref, because a new callback would reconfigure them.
-  const propsRef = useRef(props);
-  useEffect(() => {
-    propsRef.current = props;
-  }, [props]);
+  const { range, moments, cursorMs, plotWidth, valueText, onSelect, onLayout, children } = props;
 
   function selectAtTouch({ x }: { x: number }): void {
-    const latest = propsRef.current;
-    latest.onSelect(getCursorMsAt(x - AXIS_WIDTH, latest.plotWidth, latest.moments, latest.range));
+    onSelect(getCursorMsAt(x - AXIS_WIDTH, plotWidth, moments, range));
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -63,7 +56,7 @@ export function ProfileScrubber(props: ProfileScrubberProps): ReactNode {
   const gesture = useCompetingGestures(pan, tap);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         accessible

@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { formatDurationReadout } from "@/components/detail/formatDurationReadout";
@@ -8,8 +7,8 @@ import { Chip } from "@/components/ui/Chip";
 import { Readout } from "@/components/ui/Readout";
 import { SPACE } from "@/constants/layout";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useLifetimeStats } from "@/hooks/useLifetimeStats";
 import { usePalette } from "@/hooks/usePalette";
-import { useServices } from "@/hooks/useServices";
 import { translate } from "@/i18n/translate";
 import type { Flight } from "@/types/flight";
 
@@ -19,17 +18,14 @@ const MIN_WIDTH_FOR_THREE_COLUMNS = 370;
 
 function RecordChips({ flightId }: { flightId: string }): ReactNode {
   const palette = usePalette();
-  const { database } = useServices();
-  const { data: records } = useQuery({
-    queryKey: ["flights", "records"],
-    queryFn: () => database.flights.getRecords(),
-  });
-  const heldNames = RECORD_NAMES.filter((name) => records?.[name]?.flight.id === flightId);
-  if (heldNames.length === 0) {
+  const { data: stats } = useLifetimeStats();
+  const heldNames = RECORD_NAMES.filter((name) => stats?.records[name]?.flight.id === flightId);
+  // An only flight holds every record without having beaten anything.
+  if (heldNames.length === 0 || stats?.totals.flightCount === 1) {
     return null;
   }
   return (
-    <View accessible style={styles.records}>
+    <View accessible style={styles.records} testID="held-records">
       <AppText tone="secondaryText" variant="label">
         {translate("detail.records.title", { count: heldNames.length })}
       </AppText>

@@ -90,7 +90,7 @@ export function RouteLayer(props: RouteLayerProps): ReactNode {
           ]}
         >
           <View style={styles.label}>
-            <AppText maxFontSizeMultiplier={1.15} numberOfLines={1} variant="captionStrong">
+            <AppText numberOfLines={1} variant="tabLabel">
               {text}
             </AppText>
           </View>
@@ -109,6 +109,6 @@ const useStyles = createStyleHook((palette) => ({
     borderWidth: 1,
     maxWidth: "100%",
     paddingHorizontal: 7,
-    paddingVertical: 1,
+    paddingVertical: 2,
   },
 }));

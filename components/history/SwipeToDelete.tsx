@@ -1,6 +1,6 @@
 import { useRecyclingState } from "@shopify/flash-list";
 import { type ReactNode, useRef } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { AppText } from "@/components/ui/AppText";
@@ -57,21 +57,22 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
   return (
     <Swipeable
       containerStyle={styles.container}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
-      onSwipeableWillOpen={() => setIsOpen(true)}
       overshootRight={false}
       ref={swipeableRef}
       renderRightActions={(progress) => (
         <DeleteAction isOpen={isOpen} onPress={handleDeletePress} progress={progress} />
       )}
     >
-      {children}
+      <View style={isOpen && styles.inert}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { overflow: "visible" },
+  inert: { pointerEvents: "none" },
   action: {
     alignItems: "center",
     backgroundColor: HUES.red.fill,

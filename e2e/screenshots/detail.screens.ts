@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import { generateFlight } from "@/dev/flights/generateFlight";
 import { interpolatePosition } from "@/telemetry/geodesy";
 import { test } from "../support/fixtures";
 import { createFlightFixes, DEPARTURE_MS, ROUTE } from "../support/flights";
@@ -27,13 +28,27 @@ function createPolarFixes() {
 }
 
 function scrollToHeading(page: Page, name: string) {
-  return () => page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
+  return () =>
+    page
+      .getByRole("heading", { name })
+      .evaluate((heading) =>
+        heading.scrollIntoView({ container: "nearest" } as ScrollIntoViewOptions)
+      );
 }
 
 test("detail full", async ({ app, device, page }) => {
   await app.launch();
   await device.setNowMs(DEPARTURE_MS);
-  const flightId = await device.recordFlight(ROUTE, createFlightFixes(130, 2), MOMENTS);
+  const { origin, destination, fixes } = generateFlight({
+    seed: 3,
+    startMs: 0,
+    durationS: 9000,
+    fixIntervalS: 10,
+    gapCount: 1,
+  });
+  const labels = { originLabel: origin.city, destinationLabel: destination.city };
+  await device.recordFlight({}, []);
+  const flightId = await device.recordFlight(labels, fixes, MOMENTS);
   const body = "The wing turned orange for a full ten minutes. Next time, the left side.";
   await device.addNote({ title: "Sunset", body, timing: "during", flightId });
   await app.relaunch(`/flight/${flightId}`);
@@ -60,8 +75,8 @@ test("detail full", async ({ app, device, page }) => {
 const TRACKS = {
   polar: [{ originLabel: "Helsinki", destinationLabel: "Anchorage" }, createPolarFixes],
   "long-labels": [LONG_LABELS, () => createFlightFixes()],
-  "taxi-only": [ROUTE, () => createFlightFixes().slice(0, 40)],
-  "one-point": [ROUTE, () => createFlightFixes().slice(0, 1)],
+  "taxi-only": [{}, () => createFlightFixes().slice(0, 30)],
+  "one-point": [{}, () => createFlightFixes().slice(0, 1)],
   "no-points": [{}, () => []],
 } as const;
 

@@ -6,8 +6,8 @@ export const DEPARTURE_MS = Date.parse("2027-01-09T10:05:00Z");
 export const ROUTE = { originLabel: "Barcelona", destinationLabel: "Rome" };
 
 /** Sparse fixes keep the recording quick. */
-export function createFlightFixes(durationMin = 60, gapCount = 0, seed = 1) {
-  const options = { seed, startMs: 0, durationS: durationMin * 60, fixIntervalS: 10, gapCount };
+export function createFlightFixes(durationMin = 60) {
+  const options = { seed: 1, startMs: 0, durationS: durationMin * 60, fixIntervalS: 10 };
   return generateFlight(options).fixes;
 }
 

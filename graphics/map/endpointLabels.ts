@@ -4,20 +4,25 @@ import type { Point, Size } from "@/types/graphics";
 export const LABEL_HEIGHT_PX = 22;
 const MAX_LABEL_WIDTH_PX = 130;
 /** Generous, so that capitals and CJK characters also fit. */
-const MAX_CHARACTER_WIDTH_PX = 9;
+const MAX_CHARACTER_WIDTH_PX = 8;
 const LABEL_PADDING_PX = 32;
 const MARKER_CLEARANCE_PX = 11;
 const EDGE_MARGIN_PX = 4;
 const OBSTACLE_MARGIN_PX = 4;
+/** The bottom left corner, which labels leave free. */
+const SCALE_BAR_SIZE = { width: 84, height: 28 };
 
 export interface EndpointLabel {
   text: string;
   anchor: Point;
 }
 
-/** The label lies within this box, aligned toward its anchor. */
-export interface LabelBox extends Point {
+interface Box extends Point {
   width: number;
+}
+
+/** The label lies within this box, aligned toward its anchor. */
+export interface LabelBox extends Box {
   alignment: "flex-start" | "center" | "flex-end";
 }
 
@@ -32,7 +37,7 @@ function listCandidateBoxes({ x, y }: Point, width: number, size: Size): LabelBo
   ];
 }
 
-function overlaps(first: LabelBox, second: LabelBox): boolean {
+function overlaps(first: Box, second: Box): boolean {
   return (
     first.x < second.x + second.width &&
     second.x < first.x + first.width &&
@@ -61,7 +66,8 @@ export function placeLabels<Label extends EndpointLabel>(
   routePoints: readonly Point[],
   size: Size
 ): (Label & { box: LabelBox })[] {
-  const placedBoxes: LabelBox[] = [];
+  const scaleBarBox = { x: 0, y: size.height - SCALE_BAR_SIZE.height, width: SCALE_BAR_SIZE.width };
+  const placedBoxes: Box[] = [scaleBarBox];
   const getCost = (box: LabelBox): number =>
     placedBoxes.some((placedBox) => overlaps(box, placedBox))
       ? Number.POSITIVE_INFINITY

@@ -67,7 +67,7 @@ export const detail = {
   dna: {
     title: "Flight DNA",
     // No-break spaces keep each pair on one line.
-    legend: "Ring:\u00a0phases · Rays:\u00a0altitude · Core:\u00a0speed · Dots:\u00a0moments",
+    legend: "Phase\u00a0ring · Altitude\u00a0rays · Speed\u00a0core · Moment\u00a0dots",
     share: "Share Flight DNA",
   },
   share: {
