@@ -10,6 +10,8 @@ const PRAGMAS = `
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
+  -- 16 MiB holds a large journal, which a search otherwise rereads from disk on each keystroke.
+  PRAGMA cache_size = -16384;
 `;
 
 type Task<Result> = (driver: SqlDriver) => Promise<Result>;
