@@ -13,11 +13,19 @@ interface ChipProps {
   icon?: IconName;
 }
 
+/** The tint alone does not stand out from a dark card. */
+const BORDER_ALPHA_HEX = "38";
+
 export function Chip({ label, color, icon }: ChipProps): ReactNode {
   const palette = usePalette();
   return (
     // The opaque base keeps the label's contrast the same on every surface.
-    <View style={[styles.chip, { backgroundColor: palette.background }]}>
+    <View
+      style={[
+        styles.chip,
+        { backgroundColor: palette.background, borderColor: `${color}${BORDER_ALPHA_HEX}` },
+      ]}
+    >
       <View style={[StyleSheet.absoluteFill, styles.tint, { backgroundColor: color }]} />
       {icon ? <Icon color={color} name={icon} size={13} /> : null}
       <AppText color={color} numberOfLines={1} style={styles.label} variant="captionStrong">
@@ -31,12 +39,13 @@ const styles = StyleSheet.create({
   chip: {
     alignItems: "center",
     borderRadius: RADIUS.pill,
+    borderWidth: 1,
     flexDirection: "row",
     flexShrink: 1,
     gap: SPACE.xs,
     maxWidth: "100%",
-    paddingHorizontal: 10,
-    paddingVertical: SPACE.xs,
+    paddingHorizontal: 9,
+    paddingVertical: 3,
   },
   tint: { borderRadius: RADIUS.pill, opacity: CHIP_TINT_OPACITY },
   label: { flexShrink: 1 },
