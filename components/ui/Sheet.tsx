@@ -41,7 +41,7 @@ export function SheetPanel({
 }: SheetPanelProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const isOpen = use(OverlayOpenContext);
   const sheetRef = useRef<BottomSheet>(null);
@@ -53,6 +53,9 @@ export function SheetPanel({
     }
   }, [isOpen]);
 
+  // With `topInset` instead, a sheet that fills the room above the keyboard has position 0, to which
+  // the library does not move it: it would stay behind the keyboard.
+  const maxHeight = windowHeight - keyboardHeight - insets.top - SPACE.lg;
   const paddingBottom = SPACE.lg + (keyboardHeight > 0 ? 0 : insets.bottom);
   return (
     <>
@@ -66,13 +69,13 @@ export function SheetPanel({
         bottomInset={keyboardHeight}
         enablePanDownToClose={isSwipeEnabled}
         handleComponent={null}
+        maxDynamicContentSize={maxHeight}
         onClose={isOpen ? onDismiss : undefined}
         ref={sheetRef}
         style={[
           styles.sheet,
           { marginHorizontal: Math.max(0, (windowWidth - MAX_CONTENT_WIDTH) / 2) },
         ]}
-        topInset={insets.top + SPACE.lg}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
