@@ -6,14 +6,18 @@ export interface OperationOptions {
   onProgress?: ProgressListener;
 }
 
+export function throwIfCancelled(signal?: AbortSignal): void {
+  if (signal?.aborted) {
+    throw new BackupError("cancelled", "The operation's signal is aborted");
+  }
+}
+
 /** Called between two steps of a long operation. Throws "cancelled" once `signal` is aborted. */
 export function reportProgress(
   { signal, onProgress }: OperationOptions,
   doneCount: number,
   totalCount: number
 ): void {
-  if (signal?.aborted) {
-    throw new BackupError("cancelled", `Aborted at ${doneCount} of ${totalCount}`);
-  }
+  throwIfCancelled(signal);
   onProgress?.(Math.min(1, doneCount / Math.max(1, totalCount)));
 }

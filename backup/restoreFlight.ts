@@ -1,6 +1,7 @@
 import { createFieldError } from "@/backup/backupError";
 import type { FlightRecord } from "@/backup/exportMapping";
 import type { ExportRecord } from "@/backup/exportParser";
+import { throwIfCancelled } from "@/backup/operation";
 import type { RestoreTransaction } from "@/database/backupRepository";
 import type { FlightCompletion } from "@/database/recordingRepository";
 import { buildFlightDna } from "@/graphics/flightDna";
@@ -49,13 +50,15 @@ function keepExportedResults(
 async function buildCompletion(
   transaction: RestoreTransaction,
   record: FlightRecord,
-  endedAtMs: number
+  endedAtMs: number,
+  signal?: AbortSignal
 ): Promise<FlightCompletion> {
   const { flight, moments } = record;
   const tracker = createFlightTracker(flight.startedAtMs, flight.smoothnessTotals);
   let offset = 0;
   let pageLength = PAGE_SIZE;
   while (pageLength === PAGE_SIZE) {
+    throwIfCancelled(signal);
     const points = await transaction.listStagedPoints({ offset, limit: PAGE_SIZE });
     for (const point of points) {
       tracker.addValidatedPoint(point);
@@ -70,7 +73,8 @@ async function buildCompletion(
 /** Merges the flight whose points are staged, and leaves no point staged. */
 export async function restoreFlight(
   transaction: RestoreTransaction,
-  parsedFlight: ParsedFlight
+  parsedFlight: ParsedFlight,
+  signal?: AbortSignal
 ): Promise<FlightMergeOutcome> {
   const { record, path } = parsedFlight;
   const { flight, moments } = record;
@@ -89,7 +93,7 @@ export async function restoreFlight(
   if (hasRepeatedMoment || (await transaction.hasForeignMoment(flight.id, momentIds))) {
     throw createFieldError([...path, "moments"], "A moment id is not unique");
   }
-  const completion = await buildCompletion(transaction, record, endedAtMs);
+  const completion = await buildCompletion(transaction, record, endedAtMs, signal);
   if (storedFlight) {
     await transaction.replaceTrack(flight.id, completion);
     return "extended";

@@ -28,12 +28,13 @@ export interface RestoreSummary extends MergeCounts {
 async function applyRecord(
   transaction: RestoreTransaction,
   record: ExportRecord,
-  counts: MergeCounts
+  counts: MergeCounts,
+  signal?: AbortSignal
 ): Promise<void> {
   if (record.kind === "points") {
     await transaction.stagePoints(record.points);
   } else if (record.kind === "flight") {
-    const outcome = await restoreFlight(transaction, record);
+    const outcome = await restoreFlight(transaction, record, signal);
     counts.flightCounts[outcome] += 1;
   } else {
     const outcome = await transaction.mergeNote(record.note);
@@ -69,7 +70,7 @@ async function mergeFile(
       throw new BackupError("fileTooLarge", `${file.name} exceeds ${MAX_FILE_BYTES} bytes`);
     }
     for (const record of parser.write(bytes)) {
-      await applyRecord(transaction, record, counts);
+      await applyRecord(transaction, record, counts, options.signal);
     }
     reportProgress(options, readByteCount, file.sizeBytes);
     bytes = await file.read(CHUNK_BYTES);

@@ -70,7 +70,7 @@ test.describe("export", () => {
 
     await pressRow(page, "Export all data");
 
-    await getChoice(page, "Altitude", "ft").click();
+    await expect(page.getByRole("dialog")).toBeHidden();
     expect((await device.getActivity()).fileNames).toEqual([]);
     await expect(page.getByText(/Saved|couldn’t/)).toBeHidden();
   });

@@ -47,7 +47,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexGrow: 1,
     gap: SPACE.md,
-    minWidth: 116,
+    // Wider than every label at normal size, so that the controls of all rows align.
+    minWidth: 124,
   },
   label: { flexShrink: 1 },
   control: { flexBasis: 194, flexGrow: 1 },

@@ -38,7 +38,7 @@ export async function restoreFile(page: Page, text: string) {
 }
 
 export function getConfirmationField(page: Page) {
-  return page.getByRole("textbox", { name: "Type DELETE to confirm" });
+  return page.getByRole("textbox", { name: "Type “DELETE” to confirm" });
 }
 
 export async function clearAllData(page: Page) {

@@ -55,7 +55,7 @@ export const backup = {
     message:
       "This deletes every flight, note and draft on this phone and resets your settings. It can’t be undone. Files that you exported are kept.",
     confirmationWord: "DELETE",
-    fieldLabel: "Type %{word} to confirm",
+    fieldLabel: "Type “%{word}” to confirm",
     confirm: "Clear everything",
     progress: "Clearing your data",
     done: "All data cleared",
