@@ -18,7 +18,7 @@ import type { TrackPoint, TrackSample } from "@/types/telemetry";
  * "jump" is a change of position on the ground that is too fast to be real. "offRoute" is such a
  * position in the air, which is skipped until the track is within reach of the route again.
  */
-export type LegKind = "continuous" | "jump" | "offRoute";
+type LegKind = "continuous" | "jump" | "offRoute";
 
 export interface Odometer {
   addPoint: (point: TrackPoint, previousSample: TrackSample | null) => LegKind;

@@ -63,7 +63,6 @@ export function createTrackAnalyzer(detector: PhaseDetector): TrackAnalyzer {
 
   function addPoint(point: TrackPoint, hasDatumChanged: boolean): Analysis {
     const { timeMs } = point;
-
     const legKind = odometer.addPoint(point, previousSample);
     const { latitudeDeg, longitudeDeg } = (legKind === "offRoute" && odometer.getAnchor()) || point;
     const velocity = estimateVelocity(point, legKind === "jump");

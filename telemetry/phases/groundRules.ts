@@ -27,6 +27,11 @@ function getRunHeightM(run: ConditionRun | null): number {
   return run ? getHeightGainM(run.first.altitudeM, run.last) : 0;
 }
 
+/** False when `run` began with the recording or after a signal gap. */
+function isOnsetSeen({ before, first }: ConditionRun): boolean {
+  return before !== null && first.timeMs - before.timeMs < GPS_LOST_MS;
+}
+
 /** Returns the start of the first taxi, or null. */
 export function findFirstTaxiStartMs({ taxiing }: Evidence): number | null {
   return taxiing && getDurationMs(taxiing) >= TAXI_DURATION_MS ? taxiing.first.timeMs : null;
@@ -72,7 +77,6 @@ export function followsHiddenTakeoff(run: ConditionRun | null, landedAtMs: numbe
 
 export function isFlying(evidence: Evidence, landedAtMs: number | null): boolean {
   const { fast, rising } = evidence;
-
   const { speedDurationMs, heightM } =
     landedAtMs === null ? FIRST_FLIGHT_EVIDENCE : LATER_FLIGHT_EVIDENCE;
   if (!fast || getDurationMs(fast) < speedDurationMs) {
@@ -82,7 +86,7 @@ export function isFlying(evidence: Evidence, landedAtMs: number | null): boolean
     isLiftingOff(fast, rising) ||
     getDurationMs(evidence.fasterThanTrain) >= speedDurationMs ||
     getRunHeightM(evidence.climbing) >= heightM ||
-    getRunHeightM(evidence.descending) <= -heightM ||
+    (!isOnsetSeen(fast) && getRunHeightM(evidence.descending) <= -heightM) ||
     followsHiddenTakeoff(fast, landedAtMs)
   );
 }
@@ -110,7 +114,6 @@ export function hasLanded(
 }
 
 /** A landing begins at touchdown, unless that was in a signal gap. */
-export function getLandingStartMs({ before, first }: ConditionRun): number {
-  const isRolloutSeen = before !== null && first.timeMs - before.timeMs < GPS_LOST_MS;
-  return first.timeMs - (isRolloutSeen ? ROLLOUT_MS : 0);
+export function getLandingStartMs(slow: ConditionRun): number {
+  return slow.first.timeMs - (isOnsetSeen(slow) ? ROLLOUT_MS : 0);
 }

@@ -76,6 +76,15 @@ describe("on the ground", () => {
     expect(recordFixes(buildFixes(train)).phases).toEqual(["taxi"]);
   });
 
+  test("a high-speed train on a long downhill is not airborne", () => {
+    const train = [
+      [240, 85, 0],
+      [150, 85, -420],
+      [240, 0, -420],
+    ];
+    expect(recordFixes(buildFixes(train, { elevationM: 600 })).phases).toEqual(["taxi"]);
+  });
+
   test("a rejected takeoff is no takeoff", () => {
     const legs = [...TAXI_OUT, [35, 70, 0], [30, 8, 0], [120, 8, 0]];
     expect(recordFixes(buildFixes(legs)).phases).toEqual(["taxi"]);
