@@ -55,3 +55,8 @@ export function projectPosition(origin: Position, bearingDeg: number, distanceM:
     longitudeDeg: wrapAngleDeg(origin.longitudeDeg + longitudeDeltaRad / RADIANS_PER_DEGREE),
   };
 }
+
+/** The position at `ratio` (0 to 1) of the great circle between `from` and `to`. */
+export function interpolatePosition(from: Position, to: Position, ratio: number): Position {
+  return projectPosition(from, computeBearingDeg(from, to), computeDistanceM(from, to) * ratio);
+}
