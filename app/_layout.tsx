@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { RecoveryPrompt } from "@/components/recovery/RecoveryPrompt";
 import { NavigationTheme } from "@/components/root/NavigationTheme";
 import { useWriteFailureToast } from "@/hooks/useWriteFailureToast";
@@ -13,29 +14,31 @@ export default function RootLayout(): ReactNode {
 
   // A route that is missing from the first group could be opened by a link before onboarding.
   return (
-    <NavigationTheme>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={isOnboarded} redirectTo="onboarding">
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen dangerouslySingular name="setup" />
-          <Stack.Screen
-            dangerouslySingular
-            name="live"
-            options={{ animation: "slide_from_bottom" }}
-          />
-          <Stack.Screen dangerouslySingular name="sample" />
-          <Stack.Screen name="calm" />
-          <Stack.Screen name="flight/[id]" />
-          <Stack.Screen name="note/[id]" />
-          <Stack.Screen name="about" />
-          <Stack.Screen name="disclaimer" />
-          <Stack.Screen name="privacy" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isOnboarded} redirectTo="(tabs)">
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-      </Stack>
-      {isOnboarded ? <RecoveryPrompt /> : null}
-    </NavigationTheme>
+    <SafeAreaProvider>
+      <NavigationTheme>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={isOnboarded} redirectTo="onboarding">
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen dangerouslySingular name="setup" />
+            <Stack.Screen
+              dangerouslySingular
+              name="live"
+              options={{ animation: "slide_from_bottom" }}
+            />
+            <Stack.Screen dangerouslySingular name="sample" />
+            <Stack.Screen name="calm" />
+            <Stack.Screen name="flight/[id]" />
+            <Stack.Screen name="note/[id]" />
+            <Stack.Screen name="about" />
+            <Stack.Screen name="disclaimer" />
+            <Stack.Screen name="privacy" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isOnboarded} redirectTo="(tabs)">
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </Stack>
+        {isOnboarded ? <RecoveryPrompt /> : null}
+      </NavigationTheme>
+    </SafeAreaProvider>
   );
 }

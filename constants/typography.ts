@@ -31,7 +31,7 @@ function defineNumeral(
 ): TextVariantSpec {
   return defineVariant(FONTS.black, fontSize, lineHeight, maxFontScale, {
     fontVariant: ["tabular-nums"],
-    letterSpacing: -0.03 * fontSize,
+    letterSpacing: -0.01 * fontSize,
   });
 }
 
