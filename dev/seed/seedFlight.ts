@@ -1,4 +1,4 @@
-import type { Database } from "@/database/database";
+import type { RestoreTransaction } from "@/database/backupRepository";
 import {
   type FlightOptions,
   type GeneratedFlight,
@@ -57,9 +57,9 @@ function shiftToDaytime(flight: GeneratedFlight, startMs: number, random: Random
   return { ...flight, fixes };
 }
 
-/** Stores one generated flight through the tracker and repository that the recorder uses. */
+/** Stores one generated flight, with the summary and graphics that a recording would have. */
 export async function seedFlight(
-  database: Pick<Database, "recording">,
+  transaction: RestoreTransaction,
   options: FlightOptions
 ): Promise<SeededFlight> {
   const random = createRandom(options.seed + 1);
@@ -71,15 +71,11 @@ export async function seedFlight(
   const tracker = createFlightTracker(startedAtMs, drawSmoothnessTotals(options.durationS, random));
   const points = fixes.map((fix) => tracker.addFix(fix));
 
-  await database.recording.createFlight({
-    ...drawLabels(generated, random),
-    id,
-    startedAtMs,
-    utcOffsetMin: origin.utcOffsetMin,
-    layout: "full",
-  });
-  await database.recording.appendPoints(id, points);
-  const completion = tracker.buildCompletion(endedAtMs, drawMoments(id, generated, random));
-  await database.recording.completeFlight(id, completion);
+  const { utcOffsetMin } = origin;
+  await transaction.stagePoints(points);
+  await transaction.addFlight(
+    { ...drawLabels(generated, random), id, startedAtMs, utcOffsetMin, layout: "full" },
+    tracker.buildCompletion(endedAtMs, drawMoments(id, generated, random))
+  );
   return { id, origin, destination, startedAtMs, endedAtMs };
 }

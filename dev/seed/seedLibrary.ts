@@ -1,3 +1,4 @@
+import type { RestoreTransaction } from "@/database/backupRepository";
 import type { Database } from "@/database/database";
 import { AIRPORTS } from "@/dev/flights/airports";
 import { createRandom, type Random } from "@/dev/flights/random";
@@ -67,9 +68,8 @@ function drawNote(
   };
 }
 
-/** Adds completed flights and notes from the last three years. Rejects while a flight is active. */
-export async function seedLibrary(
-  database: Pick<Database, "notes" | "recording">,
+async function addLibrary(
+  transaction: RestoreTransaction,
   { flightCount, noteCount, nowMs, seed, onProgress }: LibraryOptions
 ): Promise<void> {
   const random = createRandom(seed);
@@ -79,7 +79,7 @@ export async function seedLibrary(
 
   for (let index = flightCount - 1; index >= 0; index -= 1) {
     const ageMs = NEWEST_FLIGHT_AGE_MS + index * flightIntervalMs * random.drawUniform(0.9, 1);
-    const flight = await seedFlight(database, {
+    const flight = await seedFlight(transaction, {
       seed: random.drawInteger(1, 1e9),
       startMs: Math.round(nowMs - ageMs),
       durationS: drawDurationS(random),
@@ -93,7 +93,13 @@ export async function seedLibrary(
   for (let index = 0; index < noteCount; index += 1) {
     // Every text appears once before any repeats.
     const text = NOTE_TEXTS[index] ?? random.drawItem(NOTE_TEXTS);
-    await database.notes.saveNote(drawNote(text, flights, nowMs, random));
+    await transaction.mergeNote(drawNote(text, flights, nowMs, random));
     onProgress?.(1 - (noteCount - index - 1) / totalWeight);
   }
+}
+
+/** Adds completed flights and notes from the last three years. Rejects while a flight is active. */
+export function seedLibrary(database: Database, options: LibraryOptions): Promise<void> {
+  // One transaction spares the browser thousands of commits and query reloads.
+  return database.backup.restore((transaction) => addLibrary(transaction, options));
 }

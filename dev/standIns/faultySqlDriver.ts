@@ -31,6 +31,8 @@ export async function openFaultySqlDriver(): Promise<SqlDriver> {
     throw new Error("unable to open database file");
   }
   const driver = await openExpoSqlDriver();
+  // The browser build has no shared memory, without which WAL needs exclusive locking.
+  await driver.execute("PRAGMA locking_mode = EXCLUSIVE");
   realDriver = driver;
   return {
     ...driver,

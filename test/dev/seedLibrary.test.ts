@@ -1,9 +1,10 @@
+import { createSqliteDatabase } from "@/database/sqlite/createSqliteDatabase";
+import { openNodeSqlDriver } from "@/dev/node/nodeSqlDriver";
 import { seedLibrary } from "@/dev/seed/seedLibrary";
 import { FIRST_PAGE, START_MS } from "@/test/database/builders";
-import { createMemoryDatabase } from "@/test/fakes/memoryDatabase";
 
 test("seeds the requested numbers of flights and notes, all in the past", async () => {
-  const database = createMemoryDatabase();
+  const database = createSqliteDatabase(openNodeSqlDriver);
 
   await seedLibrary(database, { flightCount: 3, noteCount: 20, nowMs: START_MS, seed: 1 });
 
