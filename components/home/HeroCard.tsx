@@ -54,7 +54,7 @@ export function HeroCard(props: HeroCardProps): ReactNode {
         <AppText color={ON_HUE} role="heading" variant="screenTitle">
           {title}
         </AppText>
-        <AppText color={ON_HUE} numberOfLines={3} style={styles.message} variant="small">
+        <AppText color={ON_HUE} maxFontSizeMultiplier={1.5} style={styles.message} variant="small">
           {message}
         </AppText>
       </View>
@@ -74,7 +74,14 @@ export function HeroCard(props: HeroCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.lg, minHeight: ARTWORK_SIZE, padding: SPACE.lg + SPACE.xs },
-  artwork: { bottom: 0, height: ARTWORK_SIZE, position: "absolute", right: 0, width: ARTWORK_SIZE },
+  artwork: {
+    bottom: 0,
+    height: ARTWORK_SIZE,
+    maxWidth: ARTWORK_SIZE,
+    position: "absolute",
+    right: 0,
+    width: "48%",
+  },
   texts: { gap: SPACE.xs, paddingRight: SPACE.xxl + SPACE.md },
   message: { maxWidth: "78%" },
   button: { alignSelf: "flex-start", borderRadius: RADIUS.pill, maxWidth: "100%" },

@@ -1,13 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { AppText } from "@/components/ui/AppText";
 import { ListRow, RowGroup } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import type { PersonalRecords } from "@/database/flightRepository";
 import { useFormatter } from "@/hooks/useFormatter";
 import { translate } from "@/i18n/translate";
 import { formatDuration } from "@/utils/duration";
-import { joinMeasurement, MISSING_VALUE } from "@/utils/measurementFormatter";
+import { joinMeasurement } from "@/utils/measurementFormatter";
 
 const RECORD_ROWS = [
   { name: "durationS", icon: "hourglass", hue: "indigo" },
@@ -28,7 +27,6 @@ export function RecordList({ records }: { records: PersonalRecords }): ReactNode
       <RowGroup>
         {RECORD_ROWS.map(({ name, icon, hue }) => {
           const record = records[name];
-          const value = record ? valueFormatters[name](record.value) : MISSING_VALUE;
           return (
             <ListRow
               hue={hue}
@@ -39,11 +37,7 @@ export function RecordList({ records }: { records: PersonalRecords }): ReactNode
                 record ? formatFlightTitle(record.flight) : translate("home.records.unmeasured")
               }
               title={translate(`home.records.${name}`)}
-              trailing={
-                <AppText maxFontSizeMultiplier={1.2} variant="numeralSmall">
-                  {value}
-                </AppText>
-              }
+              value={record ? valueFormatters[name](record.value) : undefined}
             />
           );
         })}

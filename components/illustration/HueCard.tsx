@@ -5,10 +5,16 @@ import { RADIUS } from "@/constants/layout";
 
 const EDGE_HEIGHT = 5;
 
+interface HueCardProps extends ViewProps {
+  hue: Hue;
+  /** Sizes the card with its edge, where `style` lays out its content. */
+  frameStyle?: ViewProps["style"];
+}
+
 /** A saturated card with a darker lower edge. It clips its artwork. */
-export function HueCard({ hue, style, ...viewProps }: ViewProps & { hue: Hue }): ReactNode {
+export function HueCard({ hue, frameStyle, style, ...viewProps }: HueCardProps): ReactNode {
   return (
-    <View style={[styles.edge, { backgroundColor: HUES[hue].edge }]}>
+    <View style={[styles.edge, { backgroundColor: HUES[hue].edge }, frameStyle]}>
       <View style={[styles.face, { backgroundColor: HUES[hue].fill }, style]} {...viewProps} />
     </View>
   );
@@ -16,5 +22,5 @@ export function HueCard({ hue, style, ...viewProps }: ViewProps & { hue: Hue }):
 
 const styles = StyleSheet.create({
   edge: { borderRadius: RADIUS.sheet, paddingBottom: EDGE_HEIGHT },
-  face: { borderRadius: RADIUS.sheet, overflow: "hidden" },
+  face: { borderRadius: RADIUS.sheet, flexGrow: 1, overflow: "hidden" },
 });

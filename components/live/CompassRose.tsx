@@ -5,6 +5,7 @@ import Svg, { Path, Text as SvgText } from "react-native-svg";
 import { AppText } from "@/components/ui/AppText";
 import { describeReadout } from "@/components/ui/Readout";
 import { FONTS } from "@/constants/typography";
+import { clamp } from "@/graphics/math";
 import { useLiveSnapshot } from "@/hooks/useLiveSnapshot";
 import { usePalette } from "@/hooks/usePalette";
 import { translate } from "@/i18n/translate";
@@ -17,8 +18,9 @@ const TICK_COUNT = 36;
 const CARDINAL_POINTS = ["north", "east", "south", "west"] as const;
 /** The rose shrinks on narrow phones, which leaves two columns for the readouts beside it. */
 const SIZE_PER_WINDOW_WIDTH = 0.57;
-const SIZE_OFFSET = 104;
-const MAX_SIZE = 116;
+const SIZE_OFFSET = 110;
+const MAX_SIZE = 112;
+const MIN_SIZE = 72;
 
 const TICKS_PATH = Array.from({ length: TICK_COUNT }, (_, index) => {
   const angleRad = (2 * Math.PI * index) / TICK_COUNT;
@@ -67,7 +69,7 @@ export function CompassRose(): ReactNode {
   }, [angleDeg, headingDeg]);
   const dialStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${-angleDeg.get()}deg` }] }));
 
-  const size = Math.min(MAX_SIZE, width * SIZE_PER_WINDOW_WIDTH - SIZE_OFFSET);
+  const size = clamp(width * SIZE_PER_WINDOW_WIDTH - SIZE_OFFSET, MIN_SIZE, MAX_SIZE);
   const isDimmed = isStale || headingDeg === null;
   const value =
     headingDeg === null ? MISSING_VALUE : translate("live.readouts.headingValue", { headingDeg });
@@ -86,7 +88,7 @@ export function CompassRose(): ReactNode {
       </Svg>
       <AppText
         maxFontSizeMultiplier={1}
-        style={{ fontSize: 0.16 * size }}
+        style={{ fontSize: 0.17 * size }}
         tone={isDimmed ? "secondaryText" : "text"}
         variant="numeralSmall"
       >

@@ -3,36 +3,36 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { PhaseCard } from "@/components/live/PhaseCard";
 import { AppText } from "@/components/ui/AppText";
 import { describeReadout } from "@/components/ui/Readout";
-import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
+import { SPACE } from "@/constants/layout";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { type ReadoutName, useLiveReadout } from "@/hooks/useLiveReadout";
+import type { Size } from "@/types/graphics";
 import { MISSING_VALUE } from "@/utils/measurementFormatter";
 
-/** Font size per unit of window size at which "38,000" fits across, and both readouts fit down. */
-const FONT_SIZE_PER_WIDTH = 0.225;
-const FONT_SIZE_PER_HEIGHT = 0.15;
-/** The height taken by everything but the two numerals, on a phone. */
-const RESERVED_HEIGHT = 260;
 const MIN_FONT_SIZE = 44;
+const LINE_HEIGHT_EM = 1.1;
+/** The width of "38,000", with a margin. */
+const NUMERAL_WIDTH_EM = 3.8;
+/** The label and the unit of one readout, at the default font size. */
+const CAPTIONS_HEIGHT = 34;
+/** The share of its half of the panel that a readout fills. */
+const FILL_RATIO = 0.85;
 
-function useNumeralFontSize(): number {
-  const { width, height } = useWindowDimensions();
-  const fittingSize = Math.min(
-    Math.min(width, MAX_CONTENT_WIDTH) * FONT_SIZE_PER_WIDTH,
-    (height - RESERVED_HEIGHT) * FONT_SIZE_PER_HEIGHT
-  );
-  return Math.round(Math.max(MIN_FONT_SIZE, fittingSize));
+function fitFontSize({ width, height }: Size, captionsHeight: number): number {
+  const numeralHeight = (height / 2) * FILL_RATIO - captionsHeight;
+  const fontSize = Math.min(width / NUMERAL_WIDTH_EM, numeralHeight / LINE_HEIGHT_EM);
+  return Math.round(Math.max(MIN_FONT_SIZE, fontSize));
 }
 
-function HeroReadout({ name }: { name: ReadoutName }): ReactNode {
+function HeroReadout({ name, fontSize }: { name: ReadoutName; fontSize: number }): ReactNode {
   const { label, value, unit, isDimmed } = useLiveReadout(name);
-  const fontSize = useNumeralFontSize();
   return (
     <View accessible aria-label={describeReadout(label, { value, unit })} style={styles.readout}>
       <AppText tone="secondaryText" variant="label">
         {label}
       </AppText>
       <AppText
-        style={{ fontSize, letterSpacing: -0.03 * fontSize, lineHeight: 1.1 * fontSize }}
+        style={{ fontSize, letterSpacing: -0.03 * fontSize, lineHeight: LINE_HEIGHT_EM * fontSize }}
         tone={isDimmed || value === MISSING_VALUE ? "secondaryText" : "text"}
         variant="numeralHuge"
       >
@@ -45,12 +45,19 @@ function HeroReadout({ name }: { name: ReadoutName }): ReactNode {
   );
 }
 
+/** The numerals take the room that the banners leave, so the phase stays in view. */
 export function FocusedInstruments(): ReactNode {
+  const [size, handleLayout] = useLayoutSize();
+  const captionsHeight = CAPTIONS_HEIGHT * useWindowDimensions().fontScale;
+  const minHeight = 2 * (MIN_FONT_SIZE * LINE_HEIGHT_EM + captionsHeight + SPACE.sm);
+  const fontSize = size ? fitFontSize(size, captionsHeight) : MIN_FONT_SIZE;
   return (
     <>
-      <View style={styles.readouts}>
-        <HeroReadout name="speed" />
-        <HeroReadout name="altitude" />
+      <View onLayout={handleLayout} style={[styles.panel, { minHeight }]}>
+        <View style={[styles.readouts, !size && styles.unmeasured]}>
+          <HeroReadout fontSize={fontSize} name="speed" />
+          <HeroReadout fontSize={fontSize} name="altitude" />
+        </View>
       </View>
       <PhaseCard />
     </>
@@ -58,6 +65,9 @@ export function FocusedInstruments(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  readouts: { flexGrow: 1, gap: SPACE.sm, justifyContent: "space-evenly" },
+  panel: { flexGrow: 1 },
+  // Out of the flow, so that the font size cannot feed back into the measured height.
+  readouts: { inset: 0, justifyContent: "space-evenly", position: "absolute" },
+  unmeasured: { opacity: 0 },
   readout: { alignItems: "center" },
 });

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { PhaseBar } from "@/components/graphics/PhaseBar";
 import { RouteMap } from "@/components/graphics/RouteMap";
 import { CompassRose } from "@/components/live/CompassRose";
@@ -17,11 +17,8 @@ export interface RouteAnnotations {
 }
 
 const MIN_MAP_HEIGHT = 150;
-/** Width of the longest label at the default font size. */
-const MIN_CELL_WIDTH = 86;
 /** The timeline's end advances in steps, each far below a pixel after the first minutes. */
 const TIMELINE_STEP_MS = 5000;
-const DETAIL_READOUTS = ["verticalRate", "distance", "smoothness", "accuracy"] as const;
 
 interface LiveReadoutProps extends Pick<ComponentProps<typeof Readout>, "style" | "variant"> {
   name: ReadoutName;
@@ -61,20 +58,23 @@ function LiveTimeline({ startMs }: { startMs: number }): ReactNode {
 }
 
 export function FullInstruments({ flight, moments }: RouteAnnotations): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const cellStyle = [styles.cell, { minWidth: MIN_CELL_WIDTH * fontScale }];
   return (
     <>
       <View style={styles.mainReadouts}>
-        <LiveReadout name="speed" style={styles.cell} variant="numeralLarge" />
-        <LiveReadout name="altitude" style={styles.cell} variant="numeralLarge" />
+        <LiveReadout name="speed" style={styles.mainReadout} variant="numeralLarge" />
+        <LiveReadout name="altitude" style={styles.mainReadout} variant="numeralLarge" />
       </View>
       <Card style={styles.detailCard}>
         <CompassRose />
         <View style={styles.detailGrid}>
-          {DETAIL_READOUTS.map((name) => (
-            <LiveReadout key={name} name={name} style={cellStyle} variant="numeralSmall" />
-          ))}
+          <View style={[styles.column, styles.wideColumn]}>
+            <LiveReadout name="verticalRate" variant="numeralSmall" />
+            <LiveReadout name="smoothness" variant="numeralSmall" />
+          </View>
+          <View style={styles.column}>
+            <LiveReadout name="distance" variant="numeralSmall" />
+            <LiveReadout name="accuracy" variant="numeralSmall" />
+          </View>
         </View>
       </Card>
       <LiveMap flight={flight} moments={moments} />
@@ -88,6 +88,15 @@ export function FullInstruments({ flight, moments }: RouteAnnotations): ReactNod
 const styles = StyleSheet.create({
   mainReadouts: { flexDirection: "row", gap: SPACE.sm },
   detailCard: { alignItems: "center", flexDirection: "row", gap: SPACE.md, padding: SPACE.md },
-  detailGrid: { flex: 1, flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.md },
-  cell: { flexBasis: "45%", flexGrow: 1 },
+  detailGrid: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACE.xs,
+    rowGap: SPACE.md,
+  },
+  // The minimum widths hold the usual figures, so the columns stay still as they change.
+  column: { flexGrow: 1, gap: SPACE.md, maxWidth: "100%", minWidth: 76 },
+  wideColumn: { minWidth: 97 },
+  mainReadout: { flex: 1 },
 });

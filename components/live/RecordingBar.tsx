@@ -52,7 +52,7 @@ export function RecordingBar(): ReactNode {
     return null;
   }
   if (summary.status === "interrupted") {
-    const title = translate("live.recovery.bar");
+    const title = translate("live.recovery.title");
     return <Bar hue="amber" label={title} onPress={reopenRecovery} title={title} />;
   }
   const phase = formatPhaseTitle(summary.phaseStatus);

@@ -11,12 +11,14 @@ import { translate } from "@/i18n/translate";
 
 /** In a shorter window the text is smaller, so that the whole disclaimer shows above Accept. */
 const MIN_REGULAR_HEIGHT = 700;
-const ARTWORK_HEIGHT_RATIOS = { compact: 0.21, regular: 0.33 };
+/** The artwork takes the height that the text leaves, within these bounds. */
+const MIN_ARTWORK_HEIGHT = 110;
+const MAX_ARTWORK_HEIGHT_RATIO = 0.4;
 
 export function OnboardingPage({ step }: { step: OnboardingStep }): ReactNode {
   const { height } = useWindowDimensions();
   const isCompact = height < MIN_REGULAR_HEIGHT;
-  const artworkHeight = height * ARTWORK_HEIGHT_RATIOS[isCompact ? "compact" : "regular"];
+  const artworkStyle = [styles.artwork, { maxHeight: height * MAX_ARTWORK_HEIGHT_RATIO }];
   const title = translate(step.titleKey);
 
   // Focus stays on the bottom button, so a screen reader would not notice the new page.
@@ -24,8 +26,14 @@ export function OnboardingPage({ step }: { step: OnboardingStep }): ReactNode {
 
   return (
     <ScreenScrollView contentContainerStyle={!isCompact && styles.content}>
-      <HueCard aria-hidden hue={step.hue} style={{ height: artworkHeight }}>
-        <Svg height="100%" preserveAspectRatio="xMidYMax meet" viewBox="0 0 360 240" width="100%">
+      <HueCard aria-hidden frameStyle={artworkStyle} hue={step.hue}>
+        <Svg
+          height="100%"
+          preserveAspectRatio="xMidYMax meet"
+          style={StyleSheet.absoluteFill}
+          viewBox="0 0 360 240"
+          width="100%"
+        >
           <step.Artwork />
         </Svg>
       </HueCard>
@@ -50,6 +58,7 @@ export function OnboardingPage({ step }: { step: OnboardingStep }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.lg, paddingTop: SPACE.sm },
+  artwork: { flexGrow: 1, minHeight: MIN_ARTWORK_HEIGHT },
   title: { marginTop: SPACE.sm },
   point: { alignItems: "center", flexDirection: "row", gap: SPACE.md },
   pointText: { flex: 1 },

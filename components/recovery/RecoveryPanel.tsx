@@ -61,8 +61,7 @@ export function RecoveryPanel({ flight, lastDataMs }: InterruptedRecording): Rea
             icon="airplane"
             subtitle={translate("live.recovery.summary", {
               duration: formatDuration((lastDataMs - flight.startedAtMs) / 1000),
-              date: formatDate(lastDataMs, flight.utcOffsetMin, "dayMonth"),
-              time,
+              date: formatDate(flight.startedAtMs, flight.utcOffsetMin, "dayMonth"),
             })}
             title={formatFlightTitle(flight)}
           />

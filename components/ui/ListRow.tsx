@@ -13,6 +13,8 @@ export interface ListRowProps {
   hue: Hue;
   title: string;
   subtitle?: string;
+  /** A figure beside the title. The subtitle then keeps to one line. */
+  value?: string;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -44,6 +46,7 @@ function ListRowContent({
   hue,
   title,
   subtitle,
+  value,
   trailing,
   isDestructive = false,
 }: Omit<ListRowProps, "onPress">): ReactNode {
@@ -52,11 +55,14 @@ function ListRowContent({
     <View style={styles.row}>
       <IconTile hue={hue} icon={icon} />
       <View style={styles.texts}>
-        <AppText tone={isDestructive ? "danger" : "text"} variant="bodyStrong">
-          {title}
-        </AppText>
+        <View style={Boolean(value) && styles.titleRow}>
+          <AppText tone={isDestructive ? "danger" : "text"} variant="bodyStrong">
+            {title}
+          </AppText>
+          {value ? <AppText variant="numeralSmall">{value}</AppText> : null}
+        </View>
         {subtitle ? (
-          <AppText tone="secondaryText" variant="caption">
+          <AppText numberOfLines={value ? 1 : undefined} tone="secondaryText" variant="caption">
             {subtitle}
           </AppText>
         ) : null}
@@ -76,5 +82,11 @@ const useStyles = createStyleHook((palette) => ({
     paddingVertical: SPACE.sm,
   },
   texts: { flex: 1 },
+  titleRow: {
+    columnGap: SPACE.sm,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+  },
   pressed: { backgroundColor: palette.border },
 }));

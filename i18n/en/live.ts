@@ -60,7 +60,7 @@ export const live = {
       message: "That’s common in a cabin. Recording carries on; try holding it near a window.",
     },
     foregroundOnly: {
-      title: "Recording only while Wingtrace is open",
+      title: "Keep Wingtrace open to record",
       message: "To record with the screen off, allow location all the time in Settings.",
     },
     notificationBlocked: {
@@ -104,11 +104,10 @@ export const live = {
     failed: "The flight couldn’t be discarded. Please try again.",
   },
   recovery: {
-    title: "Your recording was interrupted",
+    title: "Recording interrupted",
     message: "Wingtrace was closed during this flight. Everything up to then is saved.",
-    summary: "%{duration} recorded, until %{date}, %{time}",
+    summary: "%{date} · %{duration} recorded",
     hint: "Resume carries on and shows the gap as unknown. Finish ends the flight at %{time}.",
-    bar: "Recording interrupted",
     resume: "Resume",
     finish: "Finish",
     progress: "Reading your flight",
@@ -119,7 +118,7 @@ export const live = {
   },
   sample: {
     badge: "SAMPLE",
-    notice: "%{rate}× speed. Nothing is saved.",
+    notice: "%{rate}× speed, not saved",
     progress: "Sample flight progress",
     exit: "Exit",
     replay: "Replay",

@@ -1,6 +1,6 @@
 export const setup = {
   title: "New flight",
-  subtitle: "Labels are optional, and you can add them later",
+  subtitle: "Labels are optional",
   layout: {
     title: "Live layout",
     focused: "Speed, altitude and phase",
