@@ -43,7 +43,7 @@ test("acceptance 7: a marked moment is listed at its time", async ({ app, device
   await device.advanceSeconds(5 * 60);
   await stopRecording(page);
 
-  await expect(page.getByRole("button", { name: /Alps/ })).toContainText("10:20");
+  await expect(getButton(page, "Alps, 10:20")).toBeVisible();
 });
 
 test("a moment takes the time and position of the tap, not of Save", async ({

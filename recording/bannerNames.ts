@@ -1,19 +1,19 @@
 import type { ActiveRecording } from "@/types/recording";
 import type { LiveReadings } from "@/types/telemetry";
 
-type ReceptionAdvice = "searching" | "weak" | "lost";
-export type BannerName =
-  | ReceptionAdvice
-  | "writeFailure"
-  | "foregroundOnly"
-  | "notificationBlocked";
+type Advice = "landed" | "searching" | "weak" | "lost";
+export type BannerName = Advice | "writeFailure" | "foregroundOnly" | "notificationBlocked";
 
-/** A Poor fix among usable ones gets no advice, or the banner would flicker with each fix. */
-function getReceptionAdvice(readings: LiveReadings): ReceptionAdvice | null {
-  const { gpsQuality, isStale, acceptedFixAgeS } = readings;
+function getAdvice(readings: LiveReadings): Advice | null {
+  const { gpsQuality, isStale, acceptedFixAgeS, landedAtMs, phase } = readings;
+  // Off the runway, reception no longer matters and forgetting to stop does.
+  if (landedAtMs !== null && phase !== "landing") {
+    return "landed";
+  }
   if (gpsQuality === "searching" || gpsQuality === "lost") {
     return gpsQuality;
   }
+  // A Poor fix among usable ones gets no advice, or the banner would flicker with each fix.
   return isStale || acceptedFixAgeS === null ? "weak" : null;
 }
 
@@ -22,7 +22,7 @@ export function listBannerNames(recording: ActiveRecording): BannerName[] {
   const names: (BannerName | null)[] = [
     recording.hasWriteFailure ? "writeFailure" : null,
     recording.isForegroundOnly ? "foregroundOnly" : null,
-    getReceptionAdvice(recording.snapshot.readings),
+    getAdvice(recording.snapshot.readings),
     recording.isNotificationBlocked ? "notificationBlocked" : null,
   ];
   return names.filter((name) => name !== null);

@@ -1,21 +1,25 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { Banner } from "@/components/ui/Banner";
-import type { IconName } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import type { RecordingStore } from "@/hooks/useLiveRecordingStore";
 import { useOpenSettings } from "@/hooks/useOpenSettings";
 import { translate } from "@/i18n/translate";
 import { type BannerName, listBannerNames } from "@/recording/bannerNames";
 
-const BANNER_ICONS: Record<BannerName, IconName> = {
-  writeFailure: "save",
-  foregroundOnly: "phone-portrait",
-  notificationBlocked: "notifications-off",
-  searching: "information-circle",
-  weak: "information-circle",
-  lost: "information-circle",
+interface BannerStyle extends Pick<ComponentProps<typeof Banner>, "icon" | "tone"> {
+  hasSettingsButton?: boolean;
+}
+
+const BANNER_STYLES: Record<BannerName, BannerStyle> = {
+  writeFailure: { icon: "save", tone: "caution" },
+  foregroundOnly: { icon: "phone-portrait", tone: "caution", hasSettingsButton: true },
+  notificationBlocked: { icon: "notifications-off", tone: "accent", hasSettingsButton: true },
+  landed: { icon: "flag", tone: "success" },
+  searching: { tone: "accent" },
+  weak: { tone: "caution" },
+  lost: { tone: "caution" },
 };
 
 export function RecordingBanners({ store }: { store: RecordingStore }): ReactNode {
@@ -30,12 +34,12 @@ export function RecordingBanners({ store }: { store: RecordingStore }): ReactNod
   );
   return names.map((name) => (
     <Banner
-      icon={BANNER_ICONS[name]}
+      icon={BANNER_STYLES[name].icon}
       key={name}
       message={translate(`live.banners.${name}.message`)}
       title={translate(`live.banners.${name}.title`)}
-      tone={name === "searching" || name === "notificationBlocked" ? "accent" : "caution"}
-      trailing={name === "foregroundOnly" || name === "notificationBlocked" ? settingsButton : null}
+      tone={BANNER_STYLES[name].tone}
+      trailing={BANNER_STYLES[name].hasSettingsButton ? settingsButton : null}
     />
   ));
 }

@@ -84,6 +84,7 @@ test("stop and discard", async ({ app, device, page }) => {
 test("stop long after landing", async ({ app, device, page }) => {
   await app.launch();
   await recordPastArrival(page, device, ROUTE);
+  await captureScreen(page, "live-landed");
   await getButton(page, "Stop").click();
   await captureScreen(page, "live-stop-at-arrival");
 });

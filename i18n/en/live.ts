@@ -47,6 +47,10 @@ export const live = {
     },
   },
   banners: {
+    landed: {
+      title: "Looks like you’ve landed",
+      message: "Tap Stop when you reach the gate to save your flight.",
+    },
     searching: {
       title: "Your phone is looking for satellites",
       message: "This can take a few minutes. Holding it near a window helps.",
