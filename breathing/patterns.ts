@@ -1,6 +1,6 @@
 import type { BreathingPattern } from "@/types/settings";
 
-export type BreathingCue = "inhale" | "hold" | "exhale";
+type BreathingCue = "inhale" | "hold" | "exhale";
 
 interface BreathingPhase {
   cue: BreathingCue;
