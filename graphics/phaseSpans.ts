@@ -37,11 +37,3 @@ export function listKnownPhaseSpans(segments: readonly PhaseSegment[], endMs: nu
   const knownSegments = segments.filter(({ phase }) => phase !== "unknown");
   return listPhaseSpans(knownSegments, endMs, 0);
 }
-
-/** Returns the phase at `timeMs`, or null before the first span. */
-export function getPhaseAt(
-  spans: readonly Pick<PhaseSpan, "phase" | "startMs">[],
-  timeMs: number
-): Phase | null {
-  return spans.findLast((span) => span.startMs <= timeMs)?.phase ?? null;
-}

@@ -1,7 +1,6 @@
 import { clamp, interpolate } from "@/graphics/math";
-import { getPhaseAt, type PhaseSpan } from "@/graphics/phaseSpans";
 import { getProfileReading, type ProfileReading } from "@/graphics/series";
-import type { Moment, Phase } from "@/types/flight";
+import type { Moment, Phase, PhaseSegment } from "@/types/flight";
 import type { ProfilePoint, TimeRange } from "@/types/graphics";
 
 const SNAP_DISTANCE_PX = 6;
@@ -21,15 +20,18 @@ export interface FlightCursor {
 export function getCursor(
   timeMs: number,
   profile: readonly ProfilePoint[],
-  spans: readonly PhaseSpan[],
+  segments: readonly PhaseSegment[],
   moments: readonly Moment[]
 ): FlightCursor {
   const reading = getProfileReading(profile, timeMs);
   const isMeasured = reading.altitudeM !== null || reading.speedMps !== null;
+  const segment = segments.findLast(
+    ({ phase, startMs }) => phase !== "unknown" && startMs <= timeMs
+  );
   return {
     timeMs,
     reading,
-    phase: isMeasured ? getPhaseAt(spans, timeMs) : "unknown",
+    phase: isMeasured ? (segment?.phase ?? null) : "unknown",
     moment: moments.find((moment) => moment.timeMs === timeMs) ?? null,
   };
 }

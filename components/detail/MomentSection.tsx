@@ -38,13 +38,13 @@ function MomentRow({ moment, utcOffsetMin, onJump, onEdit }: MomentRowProps): Re
         role="button"
         style={({ pressed }) => [styles.target, pressed && styles.pressed]}
       >
-        <IconTile hue="amber" icon="flag" size={36} />
-        <AppText style={styles.label} variant="bodyStrong">
-          {label}
-        </AppText>
-        <AppText style={styles.time} tone="secondaryText" variant="small">
-          {time}
-        </AppText>
+        <IconTile hue="amber" icon="flag" />
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong">{label}</AppText>
+          <AppText tone="secondaryText" variant="caption">
+            {time}
+          </AppText>
+        </View>
       </Pressable>
       <IconButton
         color={palette.secondaryText}
@@ -111,7 +111,6 @@ const useStyles = createStyleHook((palette) => ({
     paddingVertical: SPACE.sm,
   },
   pressed: { backgroundColor: palette.border },
-  label: { flex: 1 },
-  time: { fontVariant: ["tabular-nums"] },
+  texts: { flex: 1 },
   empty: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 }));

@@ -111,6 +111,7 @@ const useStyles = createStyleHook((palette) => ({
     flexWrap: "wrap",
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
   },
   pressed: { backgroundColor: palette.border },
   dot: { borderRadius: RADIUS.pill, height: 10, width: 10 },

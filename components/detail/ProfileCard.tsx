@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
 import { SPACE } from "@/constants/layout";
 import type { FlightDetail } from "@/database/flightRepository";
-import type { PhaseSpan } from "@/graphics/phaseSpans";
+import { listKnownPhaseSpans } from "@/graphics/phaseSpans";
 import type { FlightCursor } from "@/graphics/profileCursor";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
@@ -20,7 +20,6 @@ import { joinMeasurement, MISSING_VALUE } from "@/utils/measurementFormatter";
 interface ProfileCardProps {
   detail: FlightDetail;
   range: TimeRange;
-  spans: readonly PhaseSpan[];
   cursor: FlightCursor;
   cursorColor: string;
   onSelect: (timeMs: number) => void;
@@ -49,14 +48,15 @@ function TimeAxis({ range, utcOffsetMin }: { range: TimeRange; utcOffsetMin: num
 }
 
 export function ProfileCard(props: ProfileCardProps): ReactNode {
-  const { detail, range, spans, cursor, cursorColor, onSelect } = props;
+  const { detail, range, cursor, cursorColor, onSelect } = props;
   const { timeMs: cursorMs, reading, phase, moment } = cursor;
-  const { flight, moments, graphics } = detail;
+  const { flight, segments, moments, graphics } = detail;
   const palette = usePalette();
   const { formatAltitude, formatSpeed, formatTime } = useFormatter();
   const [size, handleLayout] = useLayoutSize();
   const plotWidth = size ? size.width - AXIS_WIDTH : 0;
 
+  const spans = listKnownPhaseSpans(segments, range.endMs);
   const time = formatTime(cursorMs, flight.utcOffsetMin);
   const title = moment ? `${time} · ${moment.label ?? translate("detail.moments.untitled")}` : time;
   const altitude = joinMeasurement(formatAltitude(reading.altitudeM));

@@ -6,7 +6,6 @@ import { MOMENT_MARKER } from "@/constants/colors";
 import { MAX_CONTENT_WIDTH } from "@/constants/layout";
 import type { FlightDetail } from "@/database/flightRepository";
 import { getPositionAt } from "@/graphics/map/route";
-import { listKnownPhaseSpans } from "@/graphics/phaseSpans";
 import { getCursor, getInitialCursorMs } from "@/graphics/profileCursor";
 import { usePalette } from "@/hooks/usePalette";
 import type { TimeRange } from "@/types/graphics";
@@ -40,8 +39,7 @@ export function RouteExplorer({
   const hasProfile =
     profile.filter((point) => point.altitudeM !== null || point.speedMps !== null).length > 1;
   const cursorMs = selectedMs ?? getInitialCursorMs(profile, moments, range);
-  const spans = listKnownPhaseSpans(segments, range.endMs);
-  const cursor = getCursor(cursorMs, profile, spans, moments);
+  const cursor = getCursor(cursorMs, profile, segments, moments);
   const color = cursor.moment ? MOMENT_MARKER : palette.phases[cursor.phase ?? "unknown"];
   const position = hasProfile || selectedMs !== null ? getPositionAt(trace, cursorMs) : null;
 
@@ -65,7 +63,6 @@ export function RouteExplorer({
           detail={detail}
           onSelect={onSelect}
           range={range}
-          spans={spans}
         />
       ) : null}
     </>

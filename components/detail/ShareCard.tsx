@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import { StyleSheet, View, type ViewInstance } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type ViewInstance } from "react-native";
 import { formatDurationReadout } from "@/components/detail/formatDurationReadout";
 import { FlightDnaGraphic } from "@/components/graphics/FlightDnaGraphic";
 import { AppText } from "@/components/ui/AppText";
@@ -12,6 +12,9 @@ import type { Flight } from "@/types/flight";
 import type { FlightDna } from "@/types/graphics";
 
 const GRAPHIC_SIZE = 250;
+/** On a short screen the graphic shrinks, which keeps the sheet's button in view. */
+const COMPACT_GRAPHIC_SIZE = 140;
+const MIN_REGULAR_WINDOW_HEIGHT = 660;
 /** The card becomes an image, so its text does not follow the sender's font size. */
 const PRIMARY_TEXT = { allowFontScaling: false, color: DNA_PALETTE.text, isCentered: true };
 const SECONDARY_TEXT = { ...PRIMARY_TEXT, color: DNA_PALETTE.secondaryText };
@@ -25,6 +28,7 @@ interface ShareCardProps {
 /** Carries the summary too, because Android's share sheet takes an image or text but not both. */
 export function ShareCard({ flight, dna, ref }: ShareCardProps): ReactNode {
   const { formatAltitude, formatDate, formatDistance, formatFlightTitle } = useFormatter();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   const backgroundColor = buildDnaGeometry(dna).backdrop.outer;
   const figures = [
     { label: translate("detail.share.time"), ...formatDurationReadout(flight.durationS) },
@@ -44,7 +48,7 @@ export function ShareCard({ flight, dna, ref }: ShareCardProps): ReactNode {
           {formatDate(flight.startedAtMs, flight.utcOffsetMin, "dayMonthYear")}
         </AppText>
       </View>
-      <FlightDnaGraphic dna={dna} size={GRAPHIC_SIZE} />
+      <FlightDnaGraphic dna={dna} size={isCompact ? COMPACT_GRAPHIC_SIZE : GRAPHIC_SIZE} />
       <View style={styles.figures}>
         {figures.map(({ label, value, unit }) => (
           <View accessible key={label}>

@@ -28,32 +28,35 @@ export function FlightRow({ flight, onDeleteRequest }: FlightRowProps): ReactNod
   const title = formatFlightTitle(flight);
   const departure = `${formatDate(startedAtMs, utcOffsetMin, "weekdayDayMonth")} · ${formatTime(startedAtMs, utcOffsetMin)}`;
   const figures = `${formatDuration(flight.durationS)} · ${joinMeasurement(formatDistance(flight.distanceM))}`;
+  const openFlight = (): void => router.navigate({ pathname: "/flight/[id]", params: { id } });
   const requestDelete = (): void => onDeleteRequest(flight);
 
   return (
     <SwipeToDelete itemId={id} onDelete={requestDelete}>
-      <PressableCard
-        accessibilityActions={[{ name: "delete", label: translate("history.deleteAction") }]}
-        aria-label={`${title}, ${departure}, ${figures}`}
-        onAccessibilityAction={requestDelete}
-        onLongPress={requestDelete}
-        onPress={() => router.navigate({ pathname: "/flight/[id]", params: { id } })}
-        style={styles.card}
-      >
-        <View aria-hidden>
-          <FlightDnaGraphic dna={flight.dna} size={THUMBNAIL_SIZE} />
-        </View>
-        <View style={styles.texts}>
-          <AppText numberOfLines={2} variant="bodyStrong">
-            {title}
-          </AppText>
-          <AppText tone="secondaryText" variant="caption">
-            {departure}
-          </AppText>
-          <AppText variant="smallStrong">{figures}</AppText>
-        </View>
-        <Icon color={palette.secondaryText} name="chevron-forward" size={18} />
-      </PressableCard>
+      {(isSwiped) => (
+        <PressableCard
+          accessibilityActions={[{ name: "delete", label: translate("history.deleteAction") }]}
+          aria-label={`${title}, ${departure}, ${figures}`}
+          onAccessibilityAction={requestDelete}
+          onLongPress={requestDelete}
+          onPress={isSwiped ? undefined : openFlight}
+          style={styles.card}
+        >
+          <View aria-hidden>
+            <FlightDnaGraphic dna={flight.dna} size={THUMBNAIL_SIZE} />
+          </View>
+          <View style={styles.texts}>
+            <AppText numberOfLines={2} variant="bodyStrong">
+              {title}
+            </AppText>
+            <AppText tone="secondaryText" variant="caption">
+              {departure}
+            </AppText>
+            <AppText variant="smallStrong">{figures}</AppText>
+          </View>
+          <Icon color={palette.secondaryText} name="chevron-forward" size={18} />
+        </PressableCard>
+      )}
     </SwipeToDelete>
   );
 }

@@ -1,6 +1,6 @@
 import { useRecyclingState } from "@shopify/flash-list";
 import { type ReactNode, useRef } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { AppText } from "@/components/ui/AppText";
@@ -40,7 +40,8 @@ interface SwipeToDeleteProps {
   /** The row closes when the list reuses it for another item. */
   itemId: string;
   onDelete: () => void;
-  children: ReactNode;
+  /** `isOpen` is true from the start of a swipe until the row has closed again. */
+  children: (isOpen: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactNode {
@@ -57,22 +58,21 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
   return (
     <Swipeable
       containerStyle={styles.container}
+      onSwipeableClose={() => setIsOpen(false)}
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
       overshootRight={false}
       ref={swipeableRef}
       renderRightActions={(progress) => (
         <DeleteAction isOpen={isOpen} onPress={handleDeletePress} progress={progress} />
       )}
     >
-      <View style={isOpen && styles.inert}>{children}</View>
+      {children(isOpen)}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { overflow: "visible" },
-  inert: { pointerEvents: "none" },
   action: {
     alignItems: "center",
     backgroundColor: HUES.red.fill,

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { test } from "../support/fixtures";
-import { dragFinger, openHistory } from "../support/flights";
+import { DEPARTURE_MS, dragFinger, openHistory } from "../support/flights";
 import { getButton } from "../support/recording";
 import { captureScreen } from "./capture";
 
@@ -28,9 +28,10 @@ test("history error", async ({ app, device, page }) => {
 
 test("history full", async ({ app, device, page }) => {
   await app.launch({ path: "/history" });
+  await device.setNowMs(DEPARTURE_MS);
   await device.seedLibrary({ flightCount: 12, noteCount: 0 });
   await captureScreen(page, "history-full");
-  await dragFinger(page.getByRole("button", { name: / · / }).first(), [0.8, 0.5], [0.3, 0.5]);
+  await dragFinger(page.getByRole("button", { name: /6 Jan/ }).first(), [0.8, 0.5], [0.3, 0.5]);
   await captureScreen(page, "history-swiped");
   await getButton(page, "Delete flight").click();
   await captureScreen(page, "history-delete");

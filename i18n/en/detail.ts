@@ -72,7 +72,7 @@ export const detail = {
   },
   share: {
     title: "Share this flight",
-    privacy: "The card shows no coordinates or notes.",
+    privacy: "No coordinates or notes are shared.",
     action: "Share card",
     time: "Time",
     message: "%{title}, %{date}: %{figures}. Recorded with Wingtrace.",

@@ -1,4 +1,9 @@
-import { getCursorMsAt, getInitialCursorMs, stepCursorMs } from "@/graphics/profileCursor";
+import {
+  getCursor,
+  getCursorMsAt,
+  getInitialCursorMs,
+  stepCursorMs,
+} from "@/graphics/profileCursor";
 import { buildProfilePlot } from "@/graphics/profilePlot";
 import { convertAltitude } from "@/utils/units";
 import { createSegments, HOUR_MS, MINUTE_MS } from "./fixtures";
@@ -81,6 +86,26 @@ describe("the profile cursor", () => {
       [60, 0],
     ]);
     expect(getInitialCursorMs(profile, [], RANGE)).toBe(25 * MINUTE_MS);
+  });
+
+  test.each([
+    [5, null],
+    [15, "climb"],
+    [35, "unknown"],
+  ])("at minute %i has the phase %s", (minute, expectedPhase) => {
+    const profile = createProfile([
+      [0, 0],
+      [20, 5000],
+      [50, 9000, true],
+    ]);
+    const segments = createSegments(
+      [
+        ["climb", 10],
+        ["unknown", 30],
+      ],
+      10 * MINUTE_MS
+    );
+    expect(getCursor(minute * MINUTE_MS, profile, segments, []).phase).toBe(expectedPhase);
   });
 
   test("snaps to a moment within reach", () => {
