@@ -30,7 +30,7 @@ interface SampleVertex extends SeriesVertex {
   sample: TrackSample;
 }
 
-export interface FinishedFlight {
+interface FinishedFlight {
   startedAtMs: number;
   endedAtMs: number;
   segments: readonly PhaseSegment[];
