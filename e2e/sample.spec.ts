@@ -40,7 +40,7 @@ test("acceptance 2: the sample flight leaves History empty and totals at zero", 
   await expectZeroTotals(page);
   await page.getByRole("tab", { name: "History" }).click();
   await expect(page).toHaveURL("/history");
-  await expect(page.getByRole("heading", { name: "No flights yet" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Your flights will appear here" })).toBeVisible();
 });
 
 test("a full run writes nothing to the database or the settings", async ({ app, device, page }) => {

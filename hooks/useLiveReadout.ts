@@ -7,15 +7,16 @@ import { type Measurement, MISSING_VALUE } from "@/utils/measurementFormatter";
 
 interface ReadoutValue extends Measurement {
   isDimmed: boolean;
+  /** The age of a stale reading. */
+  note?: string;
 }
 
-/** Adds the age of a stale reading to its unit. */
-function withAge({ value, unit }: Measurement, readings: LiveReadings): ReadoutValue {
-  if (!readings.isStale) {
-    return { value, unit, isDimmed: false };
+function withAge(measurement: Measurement, readings: LiveReadings): ReadoutValue {
+  if (!readings.isStale || measurement.value === MISSING_VALUE) {
+    return { ...measurement, isDimmed: false };
   }
   const age = formatDuration(readings.acceptedFixAgeS ?? 0);
-  return { value, unit: translate("live.readouts.staleUnit", { unit, age }), isDimmed: true };
+  return { ...measurement, isDimmed: true, note: translate("live.readouts.age", { age }) };
 }
 
 const READOUT_FORMATTERS = {

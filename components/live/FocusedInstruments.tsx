@@ -3,71 +3,72 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { PhaseCard } from "@/components/live/PhaseCard";
 import { AppText } from "@/components/ui/AppText";
 import { describeReadout } from "@/components/ui/Readout";
-import { SPACE } from "@/constants/layout";
+import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { type ReadoutName, useLiveReadout } from "@/hooks/useLiveReadout";
-import type { Size } from "@/types/graphics";
 import { MISSING_VALUE } from "@/utils/measurementFormatter";
 
-const MIN_FONT_SIZE = 44;
-const LINE_HEIGHT_EM = 1.1;
-/** The width of "38,000", with a margin. */
-const NUMERAL_WIDTH_EM = 3.8;
-/** The label and the unit of one readout, at the default font size. */
-const CAPTIONS_HEIGHT = 34;
-/** The share of its half of the panel that a readout fills. */
-const FILL_RATIO = 0.85;
+const MIN_NUMERAL_HEIGHT = 52;
+const LINE_HEIGHT_EM = 1.2;
+/** The width of "38,000" with the screen's margins. */
+const NUMERAL_WIDTH_EM = 4.3;
 
-function fitFontSize({ width, height }: Size, captionsHeight: number): number {
-  const numeralHeight = (height / 2) * FILL_RATIO - captionsHeight;
-  const fontSize = Math.min(width / NUMERAL_WIDTH_EM, numeralHeight / LINE_HEIGHT_EM);
-  return Math.round(Math.max(MIN_FONT_SIZE, fontSize));
-}
-
-function HeroReadout({ name, fontSize }: { name: ReadoutName; fontSize: number }): ReactNode {
-  const { label, value, unit, isDimmed } = useLiveReadout(name);
+/** Takes the height that banners leave, so that the phase below stays in view. */
+function FittedNumeral({ value, isDimmed }: { value: string; isDimmed: boolean }): ReactNode {
+  const [size, handleLayout] = useLayoutSize();
+  const columnWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const maxHeight = (columnWidth / NUMERAL_WIDTH_EM) * LINE_HEIGHT_EM;
+  const lineHeight = size?.height ?? MIN_NUMERAL_HEIGHT;
+  const fontSize = lineHeight / LINE_HEIGHT_EM;
   return (
-    <View accessible aria-label={describeReadout(label, { value, unit })} style={styles.readout}>
-      <AppText tone="secondaryText" variant="label">
-        {label}
-      </AppText>
+    <View onLayout={handleLayout} style={[styles.numeralBox, { maxHeight }]}>
       <AppText
-        style={{ fontSize, letterSpacing: -0.03 * fontSize, lineHeight: LINE_HEIGHT_EM * fontSize }}
+        isCentered
+        style={[
+          styles.numeral,
+          { fontSize, letterSpacing: -0.03 * fontSize, lineHeight, opacity: size ? 1 : 0 },
+        ]}
         tone={isDimmed || value === MISSING_VALUE ? "secondaryText" : "text"}
         variant="numeralHuge"
       >
         {value}
       </AppText>
+    </View>
+  );
+}
+
+function HeroReadout({ name }: { name: ReadoutName }): ReactNode {
+  const { label, value, unit, note, isDimmed } = useLiveReadout(name);
+  return (
+    <View
+      accessible
+      aria-label={describeReadout(label, { value, unit }, note)}
+      style={styles.readout}
+    >
+      <AppText isCentered tone="secondaryText" variant="label">
+        {label}
+      </AppText>
+      <FittedNumeral isDimmed={isDimmed} value={value} />
       <AppText isCentered tone="secondaryText" variant="smallStrong">
-        {unit}
+        {[unit, note].filter(Boolean).join(" · ")}
       </AppText>
     </View>
   );
 }
 
-/** The numerals take the room that the banners leave, so the phase stays in view. */
 export function FocusedInstruments(): ReactNode {
-  const [size, handleLayout] = useLayoutSize();
-  const captionsHeight = CAPTIONS_HEIGHT * useWindowDimensions().fontScale;
-  const minHeight = 2 * (MIN_FONT_SIZE * LINE_HEIGHT_EM + captionsHeight + SPACE.sm);
-  const fontSize = size ? fitFontSize(size, captionsHeight) : MIN_FONT_SIZE;
   return (
     <>
-      <View onLayout={handleLayout} style={[styles.panel, { minHeight }]}>
-        <View style={[styles.readouts, !size && styles.unmeasured]}>
-          <HeroReadout fontSize={fontSize} name="speed" />
-          <HeroReadout fontSize={fontSize} name="altitude" />
-        </View>
-      </View>
+      <HeroReadout name="speed" />
+      <HeroReadout name="altitude" />
       <PhaseCard />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1 },
+  readout: { flexGrow: 1, justifyContent: "center", paddingBottom: SPACE.xs },
+  numeralBox: { flexGrow: 1, minHeight: MIN_NUMERAL_HEIGHT },
   // Out of the flow, so that the font size cannot feed back into the measured height.
-  readouts: { inset: 0, justifyContent: "space-evenly", position: "absolute" },
-  unmeasured: { opacity: 0 },
-  readout: { alignItems: "center" },
+  numeral: { left: 0, position: "absolute", right: 0 },
 });

@@ -86,7 +86,7 @@ export function FullInstruments({ flight, moments }: RouteAnnotations): ReactNod
 }
 
 const styles = StyleSheet.create({
-  mainReadouts: { flexDirection: "row", gap: SPACE.sm },
+  mainReadouts: { alignItems: "flex-end", flexDirection: "row", gap: SPACE.sm },
   detailCard: { alignItems: "center", flexDirection: "row", gap: SPACE.md, padding: SPACE.md },
   detailGrid: {
     flex: 1,

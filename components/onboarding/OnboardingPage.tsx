@@ -13,7 +13,7 @@ import { translate } from "@/i18n/translate";
 const MIN_REGULAR_HEIGHT = 700;
 /** The artwork takes the height that the text leaves, within these bounds. */
 const MIN_ARTWORK_HEIGHT = 110;
-const MAX_ARTWORK_HEIGHT_RATIO = 0.4;
+const MAX_ARTWORK_HEIGHT_RATIO = 0.34;
 
 export function OnboardingPage({ step }: { step: OnboardingStep }): ReactNode {
   const { height } = useWindowDimensions();

@@ -4,13 +4,11 @@ import { LiveDashboard } from "@/components/live/LiveDashboard";
 import { LiveHeader } from "@/components/live/LiveHeader";
 import { SampleBanner } from "@/components/sample/SampleBanner";
 import { SampleSummary } from "@/components/sample/SampleSummary";
-import { Button } from "@/components/ui/Button";
 import { leaveScreen, StackHeader } from "@/components/ui/Header";
 import { ScreenFooter } from "@/components/ui/Screen";
 import { useFormatter } from "@/hooks/useFormatter";
 import { LiveSnapshotContext } from "@/hooks/useLiveSnapshot";
 import { useSamplePlayback } from "@/hooks/useSamplePlayback";
-import { translate } from "@/i18n/translate";
 import { SAMPLE_FLIGHT } from "@/recording/samplePlayer";
 import type { LiveLayout } from "@/types/flight";
 
@@ -27,7 +25,7 @@ export function SamplePlayback({ onReplay }: { onReplay: () => void }): ReactNod
       {completion ? (
         <>
           <StackHeader title={title} />
-          <SampleSummary completion={completion} />
+          <SampleSummary completion={completion} onReplay={onReplay} />
         </>
       ) : (
         <>
@@ -36,14 +34,6 @@ export function SamplePlayback({ onReplay }: { onReplay: () => void }): ReactNod
         </>
       )}
       <ScreenFooter>
-        {completion ? (
-          <Button
-            icon="refresh"
-            label={translate("live.sample.replay")}
-            onPress={onReplay}
-            variant="tonal"
-          />
-        ) : null}
         <SampleBanner onExit={leaveScreen} store={store} />
       </ScreenFooter>
     </LiveSnapshotContext>

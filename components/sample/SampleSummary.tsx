@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { FlightDnaGraphic } from "@/components/graphics/FlightDnaGraphic";
 import { PhaseBar } from "@/components/graphics/PhaseBar";
 import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Readout } from "@/components/ui/Readout";
 import { ScreenScrollView } from "@/components/ui/Screen";
@@ -15,7 +16,12 @@ import { formatDuration } from "@/utils/duration";
 
 const DNA_SIZE_PER_WINDOW_HEIGHT = 0.27;
 
-export function SampleSummary({ completion }: { completion: FlightCompletion }): ReactNode {
+interface SampleSummaryProps {
+  completion: FlightCompletion;
+  onReplay: () => void;
+}
+
+export function SampleSummary({ completion, onReplay }: SampleSummaryProps): ReactNode {
   const { height } = useWindowDimensions();
   const { formatAltitude, formatDistance, formatSpeed } = useFormatter();
   const { summary, segments, graphics, endedAtMs } = completion;
@@ -31,7 +37,7 @@ export function SampleSummary({ completion }: { completion: FlightCompletion }):
   ];
 
   return (
-    <ScreenScrollView>
+    <ScreenScrollView contentContainerStyle={styles.content}>
       <View style={styles.hero}>
         <FlightDnaGraphic dna={graphics.dna} size={height * DNA_SIZE_PER_WINDOW_HEIGHT} />
         <AppText isCentered role="heading" style={styles.title} variant="title">
@@ -49,11 +55,18 @@ export function SampleSummary({ completion }: { completion: FlightCompletion }):
         </View>
         <PhaseBar endMs={endedAtMs} segments={segments} startMs={SAMPLE_FLIGHT.startedAtMs} />
       </Card>
+      <Button
+        icon="refresh"
+        label={translate("live.sample.replay")}
+        onPress={onReplay}
+        variant="tonal"
+      />
     </ScreenScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: SPACE.xs },
   hero: { alignItems: "center", flexGrow: 1, gap: SPACE.xs, justifyContent: "center" },
   title: { marginTop: SPACE.md },
   card: { gap: SPACE.md },

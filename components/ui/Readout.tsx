@@ -6,15 +6,18 @@ import { joinMeasurement, type Measurement, MISSING_VALUE } from "@/utils/measur
 
 interface ReadoutProps extends Measurement {
   label: string;
+  /** A line below the numeral. */
+  note?: string;
   variant?: "numeralLarge" | "numeral" | "numeralSmall";
   isDimmed?: boolean;
   style?: ViewProps["style"];
 }
 
 /** Returns what a screen reader says for a readout. */
-export function describeReadout(label: string, measurement: Measurement): string {
+export function describeReadout(label: string, measurement: Measurement, note?: string): string {
   const isMissing = measurement.value === MISSING_VALUE;
-  return `${label}: ${isMissing ? translate("common.notMeasured") : joinMeasurement(measurement)}`;
+  const spokenValue = isMissing ? translate("common.notMeasured") : joinMeasurement(measurement);
+  return note ? `${label}: ${spokenValue}, ${note}` : `${label}: ${spokenValue}`;
 }
 
 /** A heavy numeral with its unit, under an uppercase label. Screen readers get one element. */
@@ -22,13 +25,14 @@ export function Readout({
   label,
   value,
   unit,
+  note,
   variant = "numeral",
   isDimmed = false,
   style,
 }: ReadoutProps): ReactNode {
   const isMissing = value === MISSING_VALUE;
   return (
-    <View accessible aria-label={describeReadout(label, { value, unit })} style={style}>
+    <View accessible aria-label={describeReadout(label, { value, unit }, note)} style={style}>
       <AppText tone="secondaryText" variant="label">
         {label}
       </AppText>
@@ -42,6 +46,11 @@ export function Readout({
           </AppText>
         ) : null}
       </View>
+      {note ? (
+        <AppText tone="secondaryText" variant="caption">
+          {note}
+        </AppText>
+      ) : null}
     </View>
   );
 }

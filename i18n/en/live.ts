@@ -22,7 +22,7 @@ export const live = {
     accuracy: "Accuracy",
     accuracyValue: "±%{value}",
     headingValue: "%{headingDeg}°",
-    staleUnit: "%{unit} · %{age} ago",
+    age: "%{age} ago",
   },
   compass: { north: "N", east: "E", south: "S", west: "W" },
   phase: {
@@ -49,7 +49,7 @@ export const live = {
   banners: {
     landed: {
       title: "Looks like you’ve landed",
-      message: "Tap Stop when you reach the gate to save your flight.",
+      message: "Tap Stop at the gate to save your flight.",
     },
     searching: {
       title: "Your phone is looking for satellites",
@@ -127,7 +127,7 @@ export const live = {
     exit: "Exit",
     replay: "Replay",
     endTitle: "That’s the whole flight",
-    endMessage: "Every flight you record draws its own Flight DNA, like this one.",
+    endMessage: "Each of yours gets its own Flight DNA.",
     duration: "Duration",
     maxSpeed: "Top speed",
     maxAltitude: "Highest",

@@ -9,7 +9,7 @@ export const onboarding = {
     breathe: "Settle your nerves with guided breathing.",
   },
   permissions: {
-    title: "What Wingtrace will ask for",
+    title: "What it will ask for",
     location: "Location, to draw your route and keep recording with the screen off.",
     notifications: "Notifications, to show you that a recording is running.",
     privacy: "Nothing else. There’s no account, and your data stays on this phone.",
