@@ -3,12 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { PhaseCard } from "@/components/live/PhaseCard";
 import { AppText } from "@/components/ui/AppText";
 import { describeReadout } from "@/components/ui/Readout";
-import { MAX_CONTENT_WIDTH, SPACE } from "@/constants/layout";
+import { MAX_CONTENT_WIDTH } from "@/constants/layout";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { type ReadoutName, useLiveReadout } from "@/hooks/useLiveReadout";
 import { MISSING_VALUE } from "@/utils/measurementFormatter";
 
-const MIN_NUMERAL_HEIGHT = 52;
+const MIN_NUMERAL_HEIGHT = 50;
 const LINE_HEIGHT_EM = 1.2;
 /** The width of "38,000" with the screen's margins. */
 const NUMERAL_WIDTH_EM = 4.3;
@@ -67,8 +67,9 @@ export function FocusedInstruments(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  readout: { flexGrow: 1, justifyContent: "center", paddingBottom: SPACE.xs },
-  numeralBox: { flexGrow: 1, minHeight: MIN_NUMERAL_HEIGHT },
+  readout: { flexGrow: 1, justifyContent: "center" },
+  // A factor below 1 leaves the rest of the free height as space between the readouts.
+  numeralBox: { flexGrow: 0.7, minHeight: MIN_NUMERAL_HEIGHT },
   // Out of the flow, so that the font size cannot feed back into the measured height.
   numeral: { left: 0, position: "absolute", right: 0 },
 });

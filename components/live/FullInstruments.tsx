@@ -77,10 +77,10 @@ export function FullInstruments({ flight, moments }: RouteAnnotations): ReactNod
           </View>
         </View>
       </Card>
-      <LiveMap flight={flight} moments={moments} />
       <PhaseCard>
         <LiveTimeline startMs={flight.startedAtMs} />
       </PhaseCard>
+      <LiveMap flight={flight} moments={moments} />
     </>
   );
 }

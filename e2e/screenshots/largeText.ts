@@ -15,6 +15,10 @@ function buildScaleRules({ variants, systemScale }) {
       ({ style }) => fontFamily.includes(style.fontFamily) && fontSize === `${style.fontSize}px`
     );
     const scale = Math.min(systemScale, variant?.maxFontScale ?? 1);
+    // Text that is sized from its layout must stay free to follow it.
+    if (scale === 1) {
+      return "";
+    }
     element.dataset.textIndex = String(index);
     const scaledLineHeight =
       lineHeight === "normal" ? lineHeight : `calc(${lineHeight} * ${scale})`;

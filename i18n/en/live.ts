@@ -34,7 +34,7 @@ export const live = {
       detecting: "On the move",
     },
     descriptions: {
-      searching: "Phases appear once your phone has a position",
+      searching: "Waiting for your phone’s first position",
       waiting: "The timeline starts when the aircraft does",
       detecting: "Working out the phase of your flight",
       taxi: "Rolling between gate and runway",
@@ -127,7 +127,7 @@ export const live = {
     exit: "Exit",
     replay: "Replay",
     endTitle: "That’s the whole flight",
-    endMessage: "Each of yours gets its own Flight DNA.",
+    endMessage: "Every flight you record gets its own Flight DNA.",
     duration: "Duration",
     maxSpeed: "Top speed",
     maxAltitude: "Highest",
