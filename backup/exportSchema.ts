@@ -16,6 +16,7 @@ const MAX_UTC_OFFSET_MIN = 24 * 60;
 const ROUNDING_TOLERANCE = 1e-6;
 /** Points are stored as scaled integers, which must be safe integers. */
 const MAX_READING = Number.MAX_SAFE_INTEGER / POINT_SCALES.altitude;
+const MAX_ACCURACY = Math.floor(Number.MAX_SAFE_INTEGER / POINT_SCALES.accuracy);
 
 /** Reads an absent member as null. */
 function allowMissing<Schema extends z.ZodType>(
@@ -37,11 +38,11 @@ export const pointSchema = z.object({
   t: time,
   lat: latitude,
   lon: longitude,
+  accuracyM: amount.max(MAX_ACCURACY),
   altM: reading,
   mslAltM: reading,
   speedMps: reading,
   headingDeg: reading,
-  accuracyM: reading,
   verticalRateMps: reading,
   afterResume: z.boolean().default(false),
   /** Never written, because only accepted points are. */
