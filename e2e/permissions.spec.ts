@@ -149,3 +149,18 @@ test("refused notifications show a banner while recording continues", async ({
   await expect(page.getByText("Notifications are off")).toBeVisible();
   expect((await device.getActivity()).trackingMode).toBe("background");
 });
+
+test("Check again continues once location is switched on without leaving the app", async ({
+  app,
+  device,
+  page,
+}) => {
+  await app.launch({ conditions: { isLocationEnabled: false } });
+  await getButton(page, "Start Flight").click();
+  await expect(getButton(page, "Check again")).toBeVisible();
+
+  await device.setConditions({ isLocationEnabled: true });
+  await getButton(page, "Check again").click();
+
+  await expect(getButton(page, "Begin")).toBeVisible();
+});

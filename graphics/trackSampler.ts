@@ -124,6 +124,11 @@ export function createTrackSampler(): TrackSampler {
     const isGap = intervalMs > MAX_CONTINUOUS_INTERVAL_MS;
     firstTimeMs ??= sample.timeMs;
     latestTimeMs = sample.timeMs;
+    if (sample.isRelocation) {
+      traceVertices = [];
+      skippedSample = null;
+      nextKeptTimeMs = sample.timeMs;
+    }
     if (!isGap && sample.timeMs < nextKeptTimeMs) {
       skippedSample = { sample, intervalMs };
       return;

@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { interpolate, useDerivedValue } from "react-native-reanimated";
 import { getBreathingCycle, getPhasePosition } from "@/breathing/patterns";
 import { type BreathingSession, getPlanDurationMs } from "@/breathing/session";
@@ -8,6 +8,7 @@ import { CountdownRing } from "@/components/breathe/CountdownRing";
 import { AppText } from "@/components/ui/AppText";
 import { ON_HUE } from "@/constants/colors";
 import { useAnimatedElapsedMs } from "@/hooks/useAnimatedElapsedMs";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { translate } from "@/i18n/translate";
 
 /** Font sizes as shares of the dial's size, chosen so that the longest cue fits the smallest core. */
@@ -40,7 +41,7 @@ export function SessionDial({
     return (1 - Math.cos(Math.PI * linearFullness)) / 2;
   });
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(cueText), [cueText]);
+  useAnnouncement(cueText);
 
   // The label omits the count, which a screen reader would otherwise repeat every second.
   return (

@@ -59,6 +59,8 @@ export function ProfileScrubber(props: ProfileScrubberProps): ReactNode {
     <GestureDetector gesture={gesture}>
       <View
         accessibilityActions={ACCESSIBILITY_ACTIONS}
+        // On iOS, role="slider" does not set the adjustable trait.
+        accessibilityRole="adjustable"
         accessible
         aria-label={translate("detail.profile.label")}
         aria-valuemax={100}
@@ -67,7 +69,6 @@ export function ProfileScrubber(props: ProfileScrubberProps): ReactNode {
         aria-valuetext={valueText}
         onAccessibilityAction={handleAccessibilityAction}
         onLayout={onLayout}
-        role="slider"
       >
         {children}
       </View>

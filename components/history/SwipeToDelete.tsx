@@ -1,5 +1,5 @@
 import { useRecyclingState } from "@shopify/flash-list";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useLayoutEffect, useRef } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
@@ -46,9 +46,9 @@ interface SwipeToDeleteProps {
 
 export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactNode {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isOpen, setIsOpen] = useRecyclingState(false, [itemId], () =>
-    swipeableRef.current?.reset()
-  );
+  const [isOpen, setIsOpen] = useRecyclingState(false, [itemId]);
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a new `itemId` is the trigger.
+  useLayoutEffect(() => swipeableRef.current?.reset(), [itemId]);
 
   function handleDeletePress(): void {
     swipeableRef.current?.close();

@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { TextField } from "@/components/ui/TextField";
 import { UnsavedTextGuard } from "@/components/ui/UnsavedTextGuard";
 import { SPACE } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useServices } from "@/hooks/useServices";
 import { translate } from "@/i18n/translate";
 
@@ -61,6 +62,7 @@ export function SupportForm(): ReactNode {
 }
 
 function NoMailAppBanner({ supportEmail }: { supportEmail: string | null }): ReactNode {
+  useAnnouncement(translate("more.about.noMailAppTitle"));
   const messageKey = supportEmail ? "noMailAppMessage" : "noMailAppMessageWithoutAddress";
   return (
     <View role="alert">

@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg from "react-native-svg";
 import { HueCard } from "@/components/illustration/HueCard";
 import type { OnboardingStep } from "@/components/onboarding/steps";
@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/AppText";
 import { IconTile } from "@/components/ui/IconTile";
 import { ScreenScrollView } from "@/components/ui/Screen";
 import { SPACE } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { translate } from "@/i18n/translate";
 
 /** In a shorter window the text is smaller, so that the whole disclaimer shows above Accept. */
@@ -22,7 +23,7 @@ export function OnboardingPage({ step }: { step: OnboardingStep }): ReactNode {
   const title = translate(step.titleKey);
 
   // Focus stays on the bottom button, so a screen reader would not notice the new page.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <ScreenScrollView contentContainerStyle={!isCompact && styles.content}>

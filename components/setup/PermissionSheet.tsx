@@ -52,6 +52,14 @@ function StepPanel({ gate, step }: { gate: PermissionGate; step: PermissionStep 
           onPress={() => openSettings(step.name === "locationDisabled" ? "location" : "app")}
         />
       )}
+      {/* Android's Quick Settings switch location on without the app leaving the foreground. */}
+      {step.name === "locationDisabled" ? (
+        <Button
+          label={translate("setup.permissions.checkAgain")}
+          onPress={gate.start}
+          variant="tonal"
+        />
+      ) : null}
     </SheetPanel>
   );
 }

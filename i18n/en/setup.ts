@@ -17,6 +17,7 @@ export const setup = {
   permissions: {
     continue: "Continue",
     openSettings: "Open Settings",
+    checkAgain: "Check again",
     checkFailed: "Wingtrace couldn’t check its permissions. Please try again.",
     settingsFailed: "Settings didn’t open. You can open it from your phone’s home screen.",
     foregroundLocation: {

@@ -22,6 +22,13 @@ describe("buildGraphics", () => {
     expect(JSON.stringify(graphics.dna).length).toBeLessThan(1000);
   });
 
+  test("drops the positions before a relocation from the trace", () => {
+    const samples = createSamples(600, (second) =>
+      second < 6 ? { latitudeDeg: 51, longitudeDeg: 0 } : { isRelocation: second === 6 }
+    );
+    expect(buildGraphics(samples).trace[0].timeMs).toBe(6000);
+  });
+
   test("keeps a holding pattern in the middle of a long flight", () => {
     const holdStartS = 30_000;
     const holdDurationS = 960;
