@@ -1,6 +1,6 @@
 import type { PermissionKind, PermissionStatus } from "@/services/permissions";
 
-export type LocationBlock = "locationDisabled" | "locationDenied" | "locationApproximate";
+type LocationBlock = "locationDisabled" | "locationDenied" | "locationApproximate";
 
 export type PermissionStep =
   | { type: "request"; name: PermissionKind }
