@@ -1,14 +1,11 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { createContext, use } from "react";
+import { StyleSheet } from "react-native";
 import { type ColorScheme, PALETTES, type Palette } from "@/constants/colors";
-import { useSettings } from "@/store/settingsStore";
+
+export const ColorSchemeContext = createContext<ColorScheme>("light");
 
 export function useActiveColorScheme(): ColorScheme {
-  const theme = useSettings((settings) => settings.theme);
-  const systemScheme = useColorScheme();
-  if (theme !== "system") {
-    return theme;
-  }
-  return systemScheme === "dark" ? "dark" : "light";
+  return use(ColorSchemeContext);
 }
 
 export function usePalette(): Palette {

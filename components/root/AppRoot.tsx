@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { OperationDialog } from "@/components/more/OperationDialog";
+import { ColorSchemeProvider } from "@/components/root/ColorSchemeProvider";
 import { CrashBoundary } from "@/components/root/CrashBoundary";
 import { FormatterProvider } from "@/components/root/FormatterProvider";
 import { LaunchGate } from "@/components/root/LaunchGate";
@@ -25,18 +26,20 @@ export function AppRoot({ services }: { services: AppServices }): ReactNode {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <KeyboardProvider>
-              <CrashBoundary>
-                <FormatterProvider>
-                  <ToastHost>
-                    <PortalProvider shouldAddRootHost={false}>
-                      <OverlayHost>
-                        <LaunchGate />
-                        <OperationDialog />
-                      </OverlayHost>
-                    </PortalProvider>
-                  </ToastHost>
-                </FormatterProvider>
-              </CrashBoundary>
+              <ColorSchemeProvider>
+                <CrashBoundary>
+                  <FormatterProvider>
+                    <ToastHost>
+                      <PortalProvider shouldAddRootHost={false}>
+                        <OverlayHost>
+                          <LaunchGate />
+                          <OperationDialog />
+                        </OverlayHost>
+                      </PortalProvider>
+                    </ToastHost>
+                  </FormatterProvider>
+                </CrashBoundary>
+              </ColorSchemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

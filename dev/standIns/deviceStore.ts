@@ -37,7 +37,7 @@ export interface DeviceActivity {
   fileNames: string[];
 }
 
-export const CONDITIONS_STORAGE_KEY = "wingtrace-dev.conditions";
+const CONDITIONS_STORAGE_KEY = "wingtrace-dev.conditions";
 
 export const useDeviceConditions = create<DeviceConditions>()(
   persist(
