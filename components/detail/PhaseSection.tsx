@@ -41,7 +41,6 @@ function PhaseRow({ span, utcOffsetMin, onJump }: PhaseRowProps): ReactNode {
       <View style={[styles.dot, { backgroundColor: palette.phases[span.phase] }]} />
       <AppText variant="bodyStrong">{phase}</AppText>
       <View style={styles.figures}>
-        {" "}
         <AppText style={styles.time} tone="secondaryText" variant="small">
           {time}
         </AppText>
