@@ -8,6 +8,8 @@ export const FONTS = {
   black: "Inter_900Black",
 } as const;
 
+export const NUMERAL_SPACING_EM = -0.01;
+
 interface TextVariantSpec {
   style: TextStyle;
   /** Cap on the system font scale. Text that is already large grows less. */
@@ -31,7 +33,7 @@ function defineNumeral(
 ): TextVariantSpec {
   return defineVariant(FONTS.black, fontSize, lineHeight, maxFontScale, {
     fontVariant: ["tabular-nums"],
-    letterSpacing: -0.01 * fontSize,
+    letterSpacing: NUMERAL_SPACING_EM * fontSize,
   });
 }
 

@@ -4,6 +4,7 @@ import { PhaseCard } from "@/components/live/PhaseCard";
 import { AppText } from "@/components/ui/AppText";
 import { describeReadout } from "@/components/ui/Readout";
 import { MAX_CONTENT_WIDTH } from "@/constants/layout";
+import { NUMERAL_SPACING_EM } from "@/constants/typography";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { type ReadoutName, useLiveReadout } from "@/hooks/useLiveReadout";
 import { MISSING_VALUE } from "@/utils/measurementFormatter";
@@ -26,7 +27,12 @@ function FittedNumeral({ value, isDimmed }: { value: string; isDimmed: boolean }
         isCentered
         style={[
           styles.numeral,
-          { fontSize, letterSpacing: -0.03 * fontSize, lineHeight, opacity: size ? 1 : 0 },
+          {
+            fontSize,
+            letterSpacing: NUMERAL_SPACING_EM * fontSize,
+            lineHeight,
+            opacity: size ? 1 : 0,
+          },
         ]}
         tone={isDimmed || value === MISSING_VALUE ? "secondaryText" : "text"}
         variant="numeralHuge"

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/ui/Button";
-import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { DiscardChangesDialog } from "@/components/ui/DiscardChangesDialog";
 import { Overlay } from "@/components/ui/Overlay";
 import { SheetPanel } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
@@ -87,18 +87,13 @@ function TextEntryPanel<Name extends string>({
         />
         {children}
       </SheetPanel>
-      <ConfirmDialog
-        cancelLabel={translate("common.discardChanges.cancel")}
-        confirmLabel={translate("common.discardChanges.confirm")}
-        isDestructive
+      <DiscardChangesDialog
         isOpen={isConfirmingDiscard}
-        message={translate("common.discardChanges.message")}
         onCancel={() => setIsConfirmingDiscard(false)}
         onConfirm={() => {
           setIsConfirmingDiscard(false);
           onClose();
         }}
-        title={translate("common.discardChanges.title")}
       />
     </>
   );
