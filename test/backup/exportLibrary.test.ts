@@ -79,6 +79,18 @@ describe("exportLibrary", () => {
     expect(point.speedMps).toBe(0);
   });
 
+  test("dates the points on both sides of midnight", async () => {
+    const database = createDatabase();
+    await storeFlight(database, { points: [buildPoint(57_599.999), buildPoint(57_600)] });
+
+    const [flight] = (await exportData(database)).flights;
+
+    expect(flight.points.map(({ t }) => t)).toEqual([
+      "2026-06-01T23:59:59.999Z",
+      "2026-06-02T00:00:00.000Z",
+    ]);
+  });
+
   test("leaves out rejected points, also when they fill whole pages", async () => {
     const database = createDatabase();
     const acceptedIndexes = [5001, 15_001];
