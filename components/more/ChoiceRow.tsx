@@ -45,7 +45,6 @@ const styles = StyleSheet.create({
   heading: {
     alignItems: "center",
     flexDirection: "row",
-    flexGrow: 1,
     gap: SPACE.md,
     // Wider than every label at normal size, so that the controls of all rows align.
     minWidth: 124,
