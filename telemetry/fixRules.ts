@@ -1,4 +1,4 @@
-import { computeDistanceM } from "@/telemetry/geodesy";
+import { computeDistanceM, computeSpeedMps } from "@/telemetry/geodesy";
 import {
   DERIVATION_WINDOW_MS,
   FLYING_SPEED_MPS,
@@ -44,18 +44,25 @@ export function isUsableFix({ accuracyM, fixTimeMs, latitudeDeg, longitudeDeg }:
   );
 }
 
-function getSpeedLimitMps({ speedMps }: Fix): number {
+function getSpeedLimitMps(speedMps: number): number {
   const jetStreamSpeedMps = filterByRange(speedMps, MIN_JET_STREAM_SPEED_MPS, MAX_GROUND_SPEED_MPS);
   return jetStreamSpeedMps === null
     ? MAX_IMPLIED_SPEED_MPS
     : jetStreamSpeedMps * JET_STREAM_TOLERANCE_RATIO;
 }
 
-/** True when `fix` is later than `previous` and the speed implied between them is acceptable. */
-export function canFollow(previous: Position, fix: Fix, intervalMs: number): boolean {
-  return (
-    intervalMs > 0 && computeDistanceM(previous, fix) <= (getSpeedLimitMps(fix) * intervalMs) / 1000
-  );
+/**
+ * True when `fix` is later than `previous` and the speed implied between them is acceptable.
+ * `fallbackSpeedMps` applies when the receiver reports no speed.
+ */
+export function canFollow(
+  previous: Position,
+  fix: Fix,
+  intervalMs: number,
+  fallbackSpeedMps: number
+): boolean {
+  const speedLimitMps = getSpeedLimitMps(fix.speedMps || fallbackSpeedMps);
+  return intervalMs > 0 && computeSpeedMps(previous, fix, intervalMs) <= speedLimitMps;
 }
 
 /**

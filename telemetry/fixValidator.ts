@@ -5,7 +5,12 @@ import {
   isUsableFix,
   measureClockJumpMs,
 } from "@/telemetry/fixRules";
-import { CLOCK_TOLERANCE_MS, NEW_REFERENCE_COUNT } from "@/telemetry/thresholds";
+import { computeSpeedMps } from "@/telemetry/geodesy";
+import {
+  CLOCK_TOLERANCE_MS,
+  MAX_IMPLIED_SPEED_MPS,
+  NEW_REFERENCE_COUNT,
+} from "@/telemetry/thresholds";
 import type { TimelineClock } from "@/telemetry/timelineClock";
 import type { RecordedFix, TrackPoint } from "@/types/telemetry";
 
@@ -40,7 +45,9 @@ function extendRun(run: OutlierRun | null, point: TrackPoint): OutlierRun {
   if (run?.last.fixTimeMs === point.fixTimeMs) {
     return run;
   }
-  return run && canFollow(run.last, point, point.fixTimeMs - run.last.fixTimeMs)
+  // The fallback speed lets a receiver without a speed acquire its first reference in a jet stream.
+  return run &&
+    canFollow(run.last, point, point.fixTimeMs - run.last.fixTimeMs, MAX_IMPLIED_SPEED_MPS)
     ? { first: run.first, last: point, count: run.count + 1 }
     : { first: point, last: point, count: 1 };
 }
@@ -54,6 +61,8 @@ export function createFixValidator(
   let reference: TrackPoint | null = null;
   /** Unlike `reference.timeMs`, not clamped to keep the timeline from running backwards. */
   let referenceTimeMs = Number.NEGATIVE_INFINITY;
+  /** Implied by the leg that ended at `reference`. */
+  let referenceSpeedMps = 0;
   let outliers: OutlierRun | null = null;
 
   function hasValidTime(point: TrackPoint): boolean {
@@ -70,7 +79,7 @@ export function createFixValidator(
     }
     const intervalMs = clock.convertFixTime(point.fixTimeMs) - referenceTimeMs;
     clock.removeJump(measureClockJumpMs(reference, point, intervalMs));
-    return canFollow(reference, point, intervalMs);
+    return canFollow(reference, point, intervalMs, referenceSpeedMps);
   }
 
   /** When enough outliers agree, the reference or the receiver's clock was wrong instead. */
@@ -99,6 +108,7 @@ export function createFixValidator(
 
     const timeMs = clock.convertFixTime(fixTimeMs);
     if (point.isAccepted) {
+      referenceSpeedMps = computeSpeedMps(reference ?? point, point, timeMs - referenceTimeMs);
       reference = point;
       referenceTimeMs = timeMs;
       outliers = null;

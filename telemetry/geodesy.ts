@@ -25,6 +25,11 @@ export function computeDistanceM(from: Position, to: Position): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(haversine, 1)));
 }
 
+/** The mean speed that covers the great circle between `from` and `to` in `intervalMs`. */
+export function computeSpeedMps(from: Position, to: Position, intervalMs: number): number {
+  return (computeDistanceM(from, to) * 1000) / intervalMs;
+}
+
 /** Initial bearing of the great circle, in [0, 360). */
 export function computeBearingDeg(from: Position, to: Position): number {
   const fromLatitudeRad = from.latitudeDeg * RADIANS_PER_DEGREE;

@@ -40,11 +40,17 @@ export const NOISE_ACCURACY_RATIO = 2;
 export const MIN_LEG_M = 50;
 /** How long the track may stay at a wrong position and still be recognized on its return. */
 export const MAX_EXCURSION_MS = 10 * MINUTE_MS;
+/** How long a counted leg, when abrupt or across a signal gap, can still prove an excursion. */
+export const PROVISIONAL_LEG_MS = MINUTE_MS;
+/** A leg is abrupt when `MIN_EXCURSION_M` of it remains after this gain on the previous speed. */
+export const MAX_SPEED_GAIN_MPS = 50;
+export const MIN_EXCURSION_M = 700;
 /** A jump before this distance shows that the earlier positions were wrong. */
 export const MAX_RELOCATION_DISTANCE_M = 1000;
 
 // Records
 export const RECORD_WINDOW_MS = MINUTE_MS;
+export const RECORD_DERIVATION_WINDOW_MS = 5 * MINUTE_MS;
 export const RECORD_INTERVAL_MS = 7000;
 /** With sparse fixes the window grows until it holds this many values. */
 export const MIN_SPEED_RECORD_COUNT = 5;

@@ -65,7 +65,7 @@ export function createTrackAnalyzer(detector: PhaseDetector): TrackAnalyzer {
     const { timeMs } = point;
     const legKind = odometer.addPoint(point, previousSample);
     const { latitudeDeg, longitudeDeg } = (legKind === "offRoute" && odometer.getAnchor()) || point;
-    const velocity = estimateVelocity(point, legKind === "jump");
+    const velocity = estimateVelocity(point, legKind !== "continuous");
     const altitude = estimateAltitude(point, velocity.displayedSpeedMps, hasDatumChanged);
     const observation: Observation = {
       timeMs,

@@ -1,4 +1,4 @@
-import { computeDistanceM } from "@/telemetry/geodesy";
+import { computeDistanceM, computeSpeedMps } from "@/telemetry/geodesy";
 import type { Observation } from "@/telemetry/phases/condition";
 import {
   AIRCRAFT_ONLY_SPEED_MPS,
@@ -15,7 +15,7 @@ export function isFlightLeg(from: Observation, to: Observation): boolean {
   if (intervalMs < MIN_FLIGHT_DURATION_MS) {
     return false;
   }
-  const speedMps = (computeDistanceM(from, to) * 1000) / intervalMs;
+  const speedMps = computeSpeedMps(from, to, intervalMs);
   return speedMps > AIRCRAFT_ONLY_SPEED_MPS && speedMps <= MAX_GROUND_SPEED_MPS;
 }
 

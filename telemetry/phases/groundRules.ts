@@ -1,3 +1,4 @@
+import { computeSpeedMps } from "@/telemetry/geodesy";
 import {
   type ConditionRun,
   getDurationMs,
@@ -42,11 +43,11 @@ export function findTaxiInStartMs(
   { taxiing, slow }: Evidence,
   { speedMps }: Observation
 ): number | null {
-  const hasLeftRunway =
-    speedMps !== null &&
-    speedMps <= MAX_TAXI_SPEED_MPS &&
-    getDurationMs(slow) >= LANDING_DURATION_MS;
-  return hasLeftRunway ? ((taxiing ?? slow)?.first.timeMs ?? null) : null;
+  const isAtTaxiSpeed = speedMps !== null && speedMps <= MAX_TAXI_SPEED_MPS;
+  if (!(slow && isAtTaxiSpeed && getDurationMs(slow) >= LANDING_DURATION_MS)) {
+    return null;
+  }
+  return (taxiing && isOnsetSeen(slow) ? taxiing : slow).first.timeMs;
 }
 
 /** A train can also be fast and rising, but does not gain both speed and height this quickly. */
@@ -92,11 +93,12 @@ export function isFlying(evidence: Evidence, landedAtMs: number | null): boolean
 }
 
 /** One slow fix is enough only where it continues a final approach. */
-function getLandingConfirmationMs(phase: Phase | null, { before }: ConditionRun): number {
-  if (phase !== "descent") {
+function getLandingConfirmationMs(phase: Phase | null, { before, first }: ConditionRun): number {
+  if (phase !== "descent" || !before) {
     return LANDING_WITHOUT_DESCENT_MS;
   }
-  return (before?.speedMps ?? 0) < AIRCRAFT_ONLY_SPEED_MPS ? 0 : CONFIRMATION_MS;
+  const approachSpeedMps = computeSpeedMps(before, first, first.timeMs - before.timeMs);
+  return approachSpeedMps < AIRCRAFT_ONLY_SPEED_MPS ? 0 : CONFIRMATION_MS;
 }
 
 export function hasLanded(
@@ -105,7 +107,9 @@ export function hasLanded(
   observation: Observation
 ): boolean {
   // A light aircraft, or one in a strong headwind, is this slow while it climbs or descends.
-  const isLevel = Math.abs(observation.verticalRateMps ?? 0) <= TAKEOFF_RATE_MPS;
+  // A rate taken across a signal gap describes the descent within the gap, not the present.
+  const isRateCurrent = observation.timeMs - observation.verticalRateTimeMs < GPS_LOST_MS;
+  const isLevel = !isRateCurrent || Math.abs(observation.verticalRateMps ?? 0) <= TAKEOFF_RATE_MPS;
   return (
     slow.last === observation &&
     isLevel &&

@@ -61,6 +61,16 @@ describe("above 350 m/s", () => {
     expect(summary.maxSpeedMps).toBe(375);
   });
 
+  test("accepts a flight whose receiver reports no speed", () => {
+    const fixes = changeFixesFrom(jetStreamFixes, 0, { speedMps: null });
+    expect(recordFixes(fixes).rejectedCount).toBe(0);
+  });
+
+  test("costs four fixes when a receiver without a speed starts there", () => {
+    const fixes = changeFixesFrom(jetStreamFixes, 0, { speedMps: null }).slice(1200);
+    expect(recordFixes(fixes, toTimeMs(1200)).rejectedCount).toBe(4);
+  });
+
   test("rejects positions that the receiver's speed does not explain", () => {
     const fixes = changeFixesFrom(jetStreamFixes, 1200, { speedMps: 230 });
     expect(recordFixes(fixes).rejectedCount).toBe(301);

@@ -49,6 +49,22 @@ describe("distance", () => {
     expect(summary.distanceM).toEqual(matchWithin(CLEAN.summary.distanceM, 3000));
   });
 
+  test.each([
+    ["parked", 20],
+    ["climbing", 400],
+  ])(
+    "takes back a 2 km excursion that was slow enough to count while %s",
+    (_description, startIndex) => {
+      const { summary } = recordFixes(changeFixes(FIXES, startIndex, 10, { latitudeDeg: 45.018 }));
+      expect(summary.distanceM).toEqual(matchWithin(CLEAN.summary.distanceM, 100));
+    }
+  );
+
+  test("takes back a wrong position that was accepted after a signal gap", () => {
+    const fixes = removeFixes(changeFixes(FIXES, 1400, 3, { latitudeDeg: 45.2 }), 1200, 1400);
+    expect(recordFixes(fixes).summary.distanceM).toEqual(matchWithin(CLEAN.summary.distanceM, 100));
+  });
+
   test("keeps an excursion in the air out of the samples", () => {
     const { samples } = recordFixes(changeFixes(FIXES, MID_CRUISE_S, 20, { latitudeDeg: 50 }));
     expect(Math.max(...samples.map((sample) => sample.latitudeDeg))).toBe(45);
@@ -98,6 +114,33 @@ describe.each([
 
   test("still sets a speed record", () => {
     expect(recordFixes(fixes).summary.maxSpeedMps).toEqual(matchWithin(230, 0.1));
+  });
+});
+
+describe("a receiver without a speed", () => {
+  const fixes = changeFixesFrom(FIXES, 0, { speedMps: null, headingDeg: null });
+  const { latitudeDeg, longitudeDeg } = fixes[MID_CRUISE_S];
+  const staleFixes = changeFixes(fixes, MID_CRUISE_S, 60, { latitudeDeg, longitudeDeg });
+
+  test("keeps its last speed while it repeats a stale position", () => {
+    const { readings } = recordFixes(staleFixes.slice(0, MID_CRUISE_S + 60));
+    expect(readings.speedMps).toEqual(matchWithin(230, 0.1));
+  });
+
+  test("sets no speed record when it leaves a stale position", () => {
+    expect(recordFixes(staleFixes).summary.maxSpeedMps).toEqual(matchWithin(230, 0.1));
+  });
+
+  test("raises the speed record by under 5% when its positions catch up a 10 s lag", () => {
+    const laggingFixes = changeFixes(fixes, 1100, 400, (_fix, index) => ({
+      longitudeDeg:
+        fixes[index - Math.ceil(Math.min(index - 1100, 1500 - index, 40) / 4)].longitudeDeg,
+    }));
+    expect(recordFixes(laggingFixes).summary.maxSpeedMps).toBeLessThan(230 * 1.05);
+  });
+
+  test("sets a speed record when the signal ends soon after liftoff", () => {
+    expect(recordFixes(fixes.slice(0, LIFTOFF_S + 120)).summary.maxSpeedMps).toBeGreaterThan(80);
   });
 });
 

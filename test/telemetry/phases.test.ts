@@ -205,6 +205,22 @@ describe("with a weak receiver", () => {
     expect(phases).toEqual(["taxi", "landing", "taxi"]);
   });
 
+  test("the first slow fix is a landing when the approach was in a gap", () => {
+    const fixes = [...FIXES.slice(0, TOUCHDOWN_S - 300), FIXES[TOUCHDOWN_S + 100]];
+    expect(recordFixes(fixes).readings.phase).toBe("landing");
+  });
+
+  test("one slow fix after a gap flown at full speed is no landing", () => {
+    const fixes = [...FIXES.slice(0, 2400), { ...FIXES[2600], speedMps: 10 }];
+    expect(recordFixes(fixes).readings.phase).toBe("descent");
+  });
+
+  test("the taxi is saved from the end of a gap that hid the touchdown", () => {
+    const stoppedFixes = changeFixes(FIXES, TOUCHDOWN_S + 70, 20, { speedMps: 0 });
+    const { segments } = recordFixes(removeFixes(stoppedFixes, 1800, TOUCHDOWN_S + 60));
+    expect(segments.at(-1)).toMatchObject({ phase: "taxi", startMs: toTimeMs(TOUCHDOWN_S + 70) });
+  });
+
   test("every phase is found from one fix a minute", () => {
     const { phases } = recordFixes(FIXES.filter((_fix, index) => index % 60 === 0));
     expect(phases).toEqual(FULL_SEQUENCE);
