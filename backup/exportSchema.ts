@@ -25,7 +25,8 @@ function allowMissing<Schema extends z.ZodType>(
   return schema.nullable().default(null);
 }
 
-const id = z.string().min(1);
+/** An id becomes a path segment of a route. */
+const id = z.string().regex(/^[\w-]{1,64}$/);
 const time = z.iso.datetime({ offset: true });
 const latitude = z.number().min(-90).max(90);
 const longitude = z.number().min(-180).max(180);

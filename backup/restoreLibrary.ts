@@ -1,5 +1,6 @@
 import { BackupError } from "@/backup/backupError";
 import { createExportParser, type ExportRecord } from "@/backup/exportParser";
+import { lacksClosingBrace } from "@/backup/fileTail";
 import { MAX_FILE_BYTES } from "@/backup/limits";
 import { type OperationOptions, reportProgress } from "@/backup/operation";
 import { type FlightMergeOutcome, restoreFlight } from "@/backup/restoreFlight";
@@ -62,7 +63,8 @@ async function mergeFile(
     noteCounts: { added: 0, updated: 0, kept: 0 },
   };
   let readByteCount = 0;
-  let bytes = await file.read(CHUNK_BYTES);
+  const isTruncated = await lacksClosingBrace(file);
+  let bytes = await file.read(0, CHUNK_BYTES);
   while (bytes.length > 0) {
     readByteCount += bytes.length;
     // A document provider can report no size, or a wrong one.
@@ -73,7 +75,8 @@ async function mergeFile(
       await applyRecord(transaction, record, counts, options.signal);
     }
     reportProgress(options, readByteCount, file.sizeBytes);
-    bytes = await file.read(CHUNK_BYTES);
+    // The first chunk of a truncated file is enough for `parser.end` to name the cause.
+    bytes = isTruncated ? new Uint8Array() : await file.read(readByteCount, CHUNK_BYTES);
   }
   const { settings } = parser.end();
   // An empty library means a new phone. A phone in use keeps the choices made on it.

@@ -9,8 +9,8 @@ export interface WritableFile {
 export interface ReadableFile {
   name: string;
   sizeBytes: number;
-  /** Returns the next bytes, or an empty array at the end of the file. */
-  read: (maxByteCount: number) => Promise<Uint8Array>;
+  /** Returns the bytes from `offset`, or an empty array at the end of the file. */
+  read: (offset: number, maxByteCount: number) => Promise<Uint8Array>;
   close: () => Promise<void>;
 }
 

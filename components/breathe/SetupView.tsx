@@ -7,15 +7,11 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ScreenFooter, ScreenScrollView } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { showSaveFailure } from "@/components/ui/toast";
+import { saveSettings } from "@/components/ui/saveSettings";
 import { SPACE } from "@/constants/layout";
 import { translate } from "@/i18n/translate";
-import { updateSettings, useSettings } from "@/store/settingsStore";
-import { BREATHING_MINUTES, type Settings } from "@/types/settings";
-
-function rememberChoice(changes: Partial<Settings>): void {
-  updateSettings(changes).catch(showSaveFailure);
-}
+import { useSettings } from "@/store/settingsStore";
+import { BREATHING_MINUTES } from "@/types/settings";
 
 export function SetupView({ onStart }: { onStart: (plan: BreathingPlan) => void }): ReactNode {
   const pattern = useSettings((settings) => settings.lastPattern);
@@ -29,18 +25,18 @@ export function SetupView({ onStart }: { onStart: (plan: BreathingPlan) => void 
       >
         <RestingCircle icon="leaf" />
         <PatternPicker
-          onChange={(lastPattern) => rememberChoice({ lastPattern })}
+          onChange={(lastPattern) => saveSettings({ lastPattern })}
           selectedPattern={pattern}
         />
         <SegmentedControl
           getValueLabel={(value) => translate("units.duration.minutes", { minutes: value })}
           hue="teal"
           label={translate("breathe.length")}
-          onChange={(lastMinutes) => rememberChoice({ lastMinutes })}
+          onChange={(lastMinutes) => saveSettings({ lastMinutes })}
           selectedValue={minutes}
           values={BREATHING_MINUTES}
         />
-        <HapticsRow isEnabled={hasHaptics} onChange={(haptics) => rememberChoice({ haptics })} />
+        <HapticsRow isEnabled={hasHaptics} onChange={(haptics) => saveSettings({ haptics })} />
         <AppText isCentered tone="secondaryText" variant="caption">
           {translate("breathe.advice")}
         </AppText>

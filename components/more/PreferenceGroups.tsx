@@ -1,15 +1,11 @@
 import type { ReactNode } from "react";
 import { ChoiceRow } from "@/components/more/ChoiceRow";
 import { SettingsGroup } from "@/components/more/SettingsGroup";
-import { showSaveFailure } from "@/components/ui/toast";
+import { saveSettings } from "@/components/ui/saveSettings";
 import { translate } from "@/i18n/translate";
-import { updateSettings, useSettings } from "@/store/settingsStore";
+import { useSettings } from "@/store/settingsStore";
 import { LIVE_LAYOUTS } from "@/types/flight";
-import { ALTITUDE_UNITS, type Settings, SPEED_UNITS, THEME_PREFERENCES } from "@/types/settings";
-
-function saveSettings(changes: Partial<Settings>): void {
-  updateSettings(changes).catch(showSaveFailure);
-}
+import { ALTITUDE_UNITS, SPEED_UNITS, THEME_PREFERENCES } from "@/types/settings";
 
 export function UnitsGroup(): ReactNode {
   const settings = useSettings();

@@ -5,17 +5,16 @@ import { ONBOARDING_STEPS } from "@/components/onboarding/steps";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { ScreenFooter } from "@/components/ui/Screen";
-import { showSaveFailure } from "@/components/ui/toast";
+import { saveSettings } from "@/components/ui/saveSettings";
 import { CONTENT_COLUMN, MIN_TOUCH_SIZE, RADIUS, SPACE } from "@/constants/layout";
 import { useBackButton } from "@/hooks/useBackButton";
 import { createStyleHook } from "@/hooks/usePalette";
 import { translate } from "@/i18n/translate";
-import { updateSettings } from "@/store/settingsStore";
 
 const STEP_COUNT = ONBOARDING_STEPS.length;
 
 function acceptDisclaimer(): void {
-  updateSettings({ disclaimerAccepted: true }).catch(showSaveFailure);
+  saveSettings({ disclaimerAccepted: true });
 }
 
 export function OnboardingFlow(): ReactNode {

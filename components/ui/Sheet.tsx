@@ -53,10 +53,13 @@ export function SheetPanel({
     }
   }, [isOpen]);
 
+  // The keyboard covers the content's bottom inset. The content keeps its height, because the library
+  // ignores a change of it while the sheet moves.
+  const raisedHeight = Math.max(0, keyboardHeight - insets.bottom);
   // With `topInset` instead, a sheet that fills the room above the keyboard has position 0, to which
   // the library does not move it: it would stay behind the keyboard.
-  const maxHeight = windowHeight - keyboardHeight - insets.top - SPACE.lg;
-  const paddingBottom = SPACE.lg + (keyboardHeight > 0 ? 0 : insets.bottom);
+  const maxHeight = windowHeight - raisedHeight - insets.top - SPACE.lg;
+  const paddingBottom = SPACE.lg + insets.bottom;
   return (
     <>
       <Backdrop onDismiss={onDismiss} />
@@ -66,7 +69,7 @@ export function SheetPanel({
         accessible={false}
         animationConfigs={SLIDE_CONFIG}
         backgroundComponent={null}
-        bottomInset={keyboardHeight}
+        bottomInset={raisedHeight}
         enablePanDownToClose={isSwipeEnabled}
         handleComponent={null}
         maxDynamicContentSize={maxHeight}
@@ -119,5 +122,5 @@ const useStyles = createStyleHook((palette) => ({
     width: 40,
   },
   titleRow: { alignItems: "center", flexDirection: "row", marginRight: -SPACE.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACE.sm },
 }));

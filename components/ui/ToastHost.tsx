@@ -4,8 +4,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ToastProvider } from "react-native-toast-notifications";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
-import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from "@/constants/layout";
+import { RADIUS, SPACE } from "@/constants/layout";
 import { createStyleHook, usePalette } from "@/hooks/usePalette";
+
+/** The library clips toasts to the window width at launch, which a tablet can change later. */
+const MAX_TOAST_WIDTH = 390;
 
 /** Toasts appear at the top, where they cover neither the keyboard nor a screen's main actions. */
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
@@ -34,7 +37,7 @@ function ToastCard({
 }): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACE.lg;
+  const width = Math.min(useWindowDimensions().width, MAX_TOAST_WIDTH) - 2 * SPACE.lg;
   return (
     <View role="alert" style={[styles.toast, { width }]}>
       <Icon

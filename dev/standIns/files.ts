@@ -31,15 +31,11 @@ function createDownloadFile(name: string, mimeType: string): WritableFile {
 }
 
 function openBrowserFile(file: File): ReadableFile {
-  let offset = 0;
   return {
     name: file.name,
     sizeBytes: file.size,
-    async read(maxByteCount) {
-      const bytes = new Uint8Array(await file.slice(offset, offset + maxByteCount).arrayBuffer());
-      offset += bytes.length;
-      return bytes;
-    },
+    read: async (offset, maxByteCount) =>
+      new Uint8Array(await file.slice(offset, offset + maxByteCount).arrayBuffer()),
     close: () => Promise.resolve(),
   };
 }

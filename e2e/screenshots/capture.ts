@@ -28,6 +28,8 @@ export async function captureScreen(page: Page, name: string, prepare?: () => Pr
   const session = await page.context().newCDPSession(page);
   for (const { name: viewportName, insets, width, height } of VIEWPORTS) {
     await page.setViewportSize({ width, height });
+    // A sheet ignores new insets while it is still moving to its new position.
+    await page.waitForTimeout(TRANSITION_MS);
     await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
     for (const colorScheme of ["dark", "light"] as const) {
       await page.emulateMedia({ colorScheme });

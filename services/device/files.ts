@@ -61,7 +61,10 @@ async function openPickedFile(): Promise<ReadableFile | null> {
   return {
     name: file.name,
     sizeBytes: handle.size ?? file.size,
-    read: (maxByteCount) => handle.readBytes(maxByteCount),
+    read(offset, maxByteCount) {
+      handle.offset = offset;
+      return handle.readBytes(maxByteCount);
+    },
     close: async () => {
       handle.close();
       // A leftover copy must not fail a restore that has read the whole file.

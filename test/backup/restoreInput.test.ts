@@ -155,9 +155,16 @@ describe("a refused file", () => {
     ["another app's list", "notAnExport", `{"notes":[${'{"text":"Milk"},'.repeat(700_000)}`],
     ["another app's object", "notAnExport", `{"features":[${'"a place name",'.repeat(700_000)}`],
     [
-      "an endless string",
+      "a very long string",
       "stringTooLong",
-      `{"schemaVersion":1,"settings":{},"x":"${"x".repeat(1e7)}`,
+      `{"schemaVersion":1,"settings":{},"x":"${"x".repeat(1e7)}"}`,
+    ],
+    [
+      "a truncated export",
+      "truncated",
+      readFixtureText()
+        .replace('"notes":[', `$&${" ".repeat(1e7)}`)
+        .slice(0, -50),
     ],
   ])(
     "%s of 10 MB is reported as %s without being read in full",
@@ -171,6 +178,17 @@ describe("a refused file", () => {
       expect(file.getReadByteCount()).toBeLessThan(3e6);
     }
   );
+
+  test("a file whose reported size is too small is not taken for a truncated one", async () => {
+    const database = createDatabase();
+
+    await restoreLibrary(database.backup, SETTINGS, {
+      ...openMemoryFile(readFixture()),
+      sizeBytes: 1000,
+    });
+
+    expect(await exportData(database)).toMatchObject(readFixtureLibrary());
+  });
 
   test("a file over 1 GB is refused by its size, and closed", async () => {
     const file = { ...openMemoryFile(readFixture()), sizeBytes: 1e9 + 1 };

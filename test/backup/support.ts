@@ -55,17 +55,17 @@ export function createMemoryFile(onWrite?: (writeCount: number) => unknown) {
 export function openMemoryFile(content, maxChunkBytes = Number.POSITIVE_INFINITY) {
   const isSerialized = typeof content === "string" || Buffer.isBuffer(content);
   const bytes = new Uint8Array(Buffer.from(isSerialized ? content : JSON.stringify(content)));
-  let offset = 0;
+  let readByteCount = 0;
   return {
     name: "export",
     sizeBytes: bytes.length,
-    read(maxByteCount) {
+    read(offset, maxByteCount) {
       const chunk = bytes.subarray(offset, offset + Math.min(maxByteCount, maxChunkBytes));
-      offset += chunk.length;
+      readByteCount += chunk.length;
       return Promise.resolve(chunk);
     },
     close: jest.fn(() => Promise.resolve()),
-    getReadByteCount: () => offset,
+    getReadByteCount: () => readByteCount,
   };
 }
 

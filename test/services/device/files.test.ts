@@ -79,12 +79,12 @@ test("discard closes and deletes the partial file", async () => {
   expect(openHandles.size).toBe(0);
 });
 
-test("a picked file is read in chunks until an empty one", async () => {
+test("a picked file is read from any offset", async () => {
   const file = await pickFile(ANDROID_ORIGINAL_URI, "12345");
-  const chunks = [await file.read(3), await file.read(3), await file.read(3)];
+  const chunks = [await file.read(3, 3), await file.read(0, 3), await file.read(5, 3)];
 
   expect(file).toMatchObject({ name: "backup.json", sizeBytes: 5 });
-  expect(chunks.map(String)).toEqual(["123", "45", ""]);
+  expect(chunks.map(String)).toEqual(["45", "123", ""]);
 });
 
 test("a canceled file picker returns null", async () => {

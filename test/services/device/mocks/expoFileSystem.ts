@@ -40,13 +40,13 @@ export class File extends Entry {
       throw new Error("A content URI does not support the mode rw");
     }
     const { uri } = this;
-    let offset = 0;
     const handle = {
+      offset: 0,
       size: storedFiles.get(uri).length,
       close: () => openHandles.delete(handle),
       readBytes(length) {
-        const bytes = storedFiles.get(uri).subarray(offset, offset + length);
-        offset += bytes.length;
+        const bytes = storedFiles.get(uri).subarray(handle.offset, handle.offset + length);
+        handle.offset += bytes.length;
         return Promise.resolve(bytes);
       },
       writeBytes(bytes) {
