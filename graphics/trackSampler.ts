@@ -1,5 +1,6 @@
 import { buildFlightDna } from "@/graphics/flightDna";
 import { roundTo } from "@/graphics/math";
+import { createPlausibilityTest, type FlightRecords } from "@/graphics/plausibility";
 import {
   MAX_CONTINUOUS_INTERVAL_MS,
   type SeriesVertex,
@@ -33,6 +34,7 @@ interface SampleVertex extends SeriesVertex {
 interface FinishedFlight {
   startedAtMs: number;
   endedAtMs: number;
+  records: FlightRecords;
   segments: readonly PhaseSegment[];
   moments: readonly Pick<Moment, "timeMs">[];
 }
@@ -158,9 +160,11 @@ export function createTrackSampler(): TrackSampler {
     const trace = toTrace(
       finishSeries([...traceVertices, ...tail.map(toTraceVertex)], TRACE_POINT_COUNT)
     );
-    const profile = toProfile(
-      finishSeries([...profileVertices, ...tail.map(toProfileVertex)], PROFILE_POINT_COUNT)
+    const isPlausible = createPlausibilityTest(flight.records, flight.segments);
+    const plausibleVertices = [...profileVertices, ...tail.map(toProfileVertex)].filter(
+      ({ sample }) => isPlausible(sample)
     );
+    const profile = toProfile(finishSeries(plausibleVertices, PROFILE_POINT_COUNT));
     return { trace, profile, dna: buildFlightDna(range, profile, flight.segments, flight.moments) };
   }
 

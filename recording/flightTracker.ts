@@ -69,7 +69,13 @@ export function createFlightTracker(
         smoothnessTotals: engine.getSmoothnessTotals(),
         segments,
         moments,
-        graphics: sampler.buildGraphics({ startedAtMs, endedAtMs, segments, moments }),
+        graphics: sampler.buildGraphics({
+          startedAtMs,
+          endedAtMs,
+          records: summary,
+          segments,
+          moments,
+        }),
       };
     },
   };

@@ -26,7 +26,8 @@ export function createFilledSampler(samples) {
 
 export function buildGraphics(samples, overrides = {}) {
   const endedAtMs = samples.at(-1)?.timeMs ?? HOUR_MS;
-  const flight = { startedAtMs: 0, endedAtMs, segments: [], moments: [], ...overrides };
+  const records = { maxAltitudeM: null, maxSpeedMps: null };
+  const flight = { records, startedAtMs: 0, endedAtMs, segments: [], moments: [], ...overrides };
   return createFilledSampler(samples).buildGraphics(flight);
 }
 

@@ -29,6 +29,21 @@ describe("buildGraphics", () => {
     expect(buildGraphics(samples).trace[0].timeMs).toBe(6000);
   });
 
+  test.each([
+    ["altitudeM", 12_000, { maxAltitudeM: 1000, maxSpeedMps: null }],
+    ["speedMps", 440, { maxAltitudeM: null, maxSpeedMps: 200 }],
+  ])("leaves %s far above the flight's record out of the profile", (key, faultyValue, records) => {
+    const samples = createSamples(600, (second) => ({ [key]: second < 20 ? faultyValue : 200 }));
+    const { profile } = buildGraphics(samples, { records });
+    expect(Math.max(...profile.map((point) => point[key]))).toBe(200);
+  });
+
+  test("leaves a cruising altitude reported before takeoff out of the profile", () => {
+    const samples = createSamples(600, (second) => ({ altitudeM: second < 20 ? 11_000 : 200 }));
+    const segments = [{ phase: "takeoff", startMs: 500_000, endMs: 600_000 }];
+    expect(buildGraphics(samples, { segments }).profile[0].altitudeM).toBe(200);
+  });
+
   test("keeps a holding pattern in the middle of a long flight", () => {
     const holdStartS = 30_000;
     const holdDurationS = 960;
@@ -82,7 +97,14 @@ describe("buildGraphics", () => {
   test("does not change the sampler", () => {
     const samples = createSamples(3601);
     const sampler = createFilledSampler(samples.slice(0, 2000));
-    const flight = { startedAtMs: 0, endedAtMs: HOUR_MS + 1000, segments: [], moments: [] };
+    const records = { maxAltitudeM: null, maxSpeedMps: null };
+    const flight = {
+      startedAtMs: 0,
+      endedAtMs: HOUR_MS + 1000,
+      records,
+      segments: [],
+      moments: [],
+    };
     sampler.buildGraphics(flight);
     for (const sample of samples.slice(2000)) {
       sampler.addSample(sample);
