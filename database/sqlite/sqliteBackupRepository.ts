@@ -60,6 +60,10 @@ async function deleteAllRows(driver: SqlDriver, onProgress?: ProgressListener): 
   }
 }
 
+function truncateWal(driver: SqlDriver): Promise<void> {
+  return driver.execute("PRAGMA wal_checkpoint(TRUNCATE)");
+}
+
 export function createSqliteBackupRepository(connection: Connection): BackupRepository {
   return {
     getOutline: () => connection.runExclusive(selectOutline),
@@ -76,18 +80,26 @@ export function createSqliteBackupRepository(connection: Connection): BackupRepo
         limit,
       ]),
 
-    restore: (task) =>
-      connection.transact(ALL_TOPICS, async (driver) => {
-        await assertNoActiveFlight(driver);
-        return runRestore(driver, task);
-      }),
+    async restore(task) {
+      try {
+        return await connection.transact(ALL_TOPICS, async (driver) => {
+          await assertNoActiveFlight(driver);
+          return runRestore(driver, task);
+        });
+      } finally {
+        // The WAL now holds the whole restore, which takes space and would be scanned at each
+        // launch. The outcome is decided, so a failure here must not be reported in its place.
+        await connection.runExclusive(truncateWal).catch(() => undefined);
+      }
+    },
 
     async eraseAll(onProgress) {
       await connection.transact(ALL_TOPICS, (driver) => deleteAllRows(driver, onProgress));
       // VACUUM cannot run in a transaction. Old page images stay in the WAL until it is truncated.
-      await connection.runExclusive((driver) =>
-        driver.execute("VACUUM; PRAGMA wal_checkpoint(TRUNCATE)")
-      );
+      await connection.runExclusive(async (driver) => {
+        await driver.execute("VACUUM");
+        await truncateWal(driver);
+      });
     },
   };
 }

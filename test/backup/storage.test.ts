@@ -41,6 +41,14 @@ function restoreWithInterruption(database, interrupt) {
   });
 }
 
+test("a restore leaves an empty WAL", async () => {
+  const filePath = join(directory, "restored.db");
+
+  await restoreContent(createDatabase(filePath), readFixture());
+
+  expect(statSync(`${filePath}-wal`).size).toBe(0);
+});
+
 describe("restore is all or nothing", () => {
   test("when it is cancelled", async () => {
     const database = createDatabase();
