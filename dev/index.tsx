@@ -1,3 +1,4 @@
+import "./shell.css";
 import { registerRootComponent } from "expo";
 import type { ReactNode } from "react";
 import { AppRoot } from "@/components/root/AppRoot";

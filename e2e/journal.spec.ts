@@ -130,3 +130,19 @@ test("a failed read offers Retry", async ({ device, page }) => {
 
   await expect(getJournalCards(page)).toHaveText([/Sunset/]);
 });
+
+test("typing continues when a search scrolls the list back to the top", async ({
+  app,
+  device,
+  page,
+}) => {
+  await app.launch({ path: "/journal" });
+  await device.seedLibrary({ flightCount: 1, noteCount: 40 });
+  await page.getByTestId("journal-card").first().hover();
+  await page.mouse.wheel(0, 2000);
+  const searchBox = page.getByRole("searchbox");
+
+  await searchBox.pressSequentially("window", { delay: 150 });
+
+  await expect(searchBox).toHaveValue("window");
+});

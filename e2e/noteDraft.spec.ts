@@ -102,7 +102,7 @@ test("Clear all removes the draft", async ({ page }) => {
   await expect(getJournalCards(page)).toHaveCount(1);
   await page.getByRole("tab", { name: "More" }).click();
   await page.getByRole("button", { name: "Clear all data" }).click();
-  await page.getByRole("textbox", { name: "Type DELETE to confirm" }).fill("DELETE");
+  await page.getByRole("textbox", { name: "Type “DELETE” to confirm" }).fill("DELETE");
   await pressButton(page, "Clear everything");
 
   await page.getByRole("tab", { name: "Journal" }).click();

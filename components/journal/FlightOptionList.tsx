@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactNode, useMemo, useRef } from "react";
-import { Pressable } from "react-native";
+import { Keyboard, Pressable } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
@@ -42,7 +42,6 @@ export function FlightOptionList({
     <FlashList
       contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.lg }}
       data={searchFlights(searchText)}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       keyExtractor={(flight) => flight.id}
       ListEmptyComponent={
@@ -58,6 +57,7 @@ export function FlightOptionList({
         hasFlights && searchText === "" ? <FlightOption {...selection} flight={null} /> : null
       }
       maintainVisibleContentPosition={{ disabled: true }}
+      onScrollBeginDrag={Keyboard.dismiss}
       ref={listRef}
       renderItem={({ item }) => <FlightOption {...selection} flight={item} />}
     />

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import { type ReactNode, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { JournalCard } from "@/components/journal/JournalCard";
 import { CONTENT_COLUMN, SPACE } from "@/constants/layout";
 import type { JournalEntry, JournalResults } from "@/hooks/useJournalEntries";
@@ -25,12 +25,12 @@ export function JournalList({ entries, searchText, onEndReached }: JournalListPr
     <FlashList
       contentContainerStyle={styles.content}
       data={entries}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       keyExtractor={(entry) => entry.key}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
+      onScrollBeginDrag={Keyboard.dismiss}
       ref={listRef}
       renderItem={({ item }) => (
         <View style={styles.item}>
