@@ -17,10 +17,16 @@ export const queryClient = new QueryClient({
   },
 });
 
+async function reloadTopic(topic: DataTopic): Promise<void> {
+  // Invalidation alone lets a query's first read finish, and keeps its result from before the write.
+  await queryClient.cancelQueries({ queryKey: [topic] });
+  await queryClient.invalidateQueries({ queryKey: [topic] });
+}
+
 export function invalidateQueriesOnWrite(database: Database): Unsubscribe {
   return database.subscribe((topics) => {
     for (const topic of topics) {
-      queryClient.invalidateQueries({ queryKey: [topic] });
+      reloadTopic(topic);
     }
   });
 }
