@@ -22,7 +22,7 @@ test.each([
       </ProfileScrubber>
     </GestureHandlerRootView>
   );
-  await fireEvent(screen.getByRole("slider"), "accessibilityAction", {
+  await fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
     nativeEvent: { actionName },
   });
   expect(onSelect).toHaveBeenCalledWith(expectedMs);
