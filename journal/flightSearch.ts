@@ -1,6 +1,6 @@
 import type { FlightReference } from "@/types/flight";
 import type { DateFormatter } from "@/utils/dateFormatter";
-import { foldSearchText } from "@/utils/searchText";
+import { foldSearchText } from "@/utils/textFolding";
 
 const WHITE_SPACE_PATTERN = /\s+/;
 

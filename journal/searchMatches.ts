@@ -1,4 +1,4 @@
-import { foldCodePoint, foldSearchText } from "@/utils/searchText";
+import { foldCodePoint, foldSearchText } from "@/utils/textFolding";
 
 /** UTF-16 offsets into the unfolded text; `end` is exclusive. */
 interface TextRange {

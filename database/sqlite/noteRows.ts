@@ -1,6 +1,6 @@
 import type { SqlDriver } from "@/database/sqlDriver";
 import type { Note } from "@/types/note";
-import { foldSearchText } from "@/utils/searchText";
+import { foldSearchText } from "@/utils/textFolding";
 
 /** Selects a `Note`. */
 export const NOTE_COLUMNS = `notes.id, title, body, timing, flight_id AS flightId,

@@ -4,7 +4,7 @@ import type { Connection } from "@/database/sqlite/connection";
 import { EXISTING_FLIGHT_ID, NOTE_COLUMNS, upsertNote } from "@/database/sqlite/noteRows";
 import type { FlightReference } from "@/types/flight";
 import type { LinkedNote, Note, NoteContent } from "@/types/note";
-import { foldSearchText } from "@/utils/searchText";
+import { foldSearchText } from "@/utils/textFolding";
 
 const SELECT_LINKED_NOTES = `
   SELECT ${NOTE_COLUMNS}, origin_label AS originLabel, destination_label AS destinationLabel,

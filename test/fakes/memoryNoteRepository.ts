@@ -1,7 +1,7 @@
 import type { NoteRepository } from "@/database/noteRepository";
 import { type MemoryStore, slicePage, toReference } from "@/test/fakes/memoryStore";
 import type { Note, NoteContent } from "@/types/note";
-import { foldSearchText } from "@/utils/searchText";
+import { foldSearchText } from "@/utils/textFolding";
 
 export function createMemoryNoteRepository(store: MemoryStore): NoteRepository {
   const listNotes = () =>

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { foldSearchText } from "@/utils/searchText";
+import { foldSearchText } from "@/utils/textFolding";
 
 test.each([
   ["ZÜRICH", "zurich"],
