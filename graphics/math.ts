@@ -1,5 +1,3 @@
-export const RADIANS_PER_DEGREE = Math.PI / 180;
-
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }

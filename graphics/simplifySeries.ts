@@ -1,7 +1,5 @@
 import type { Vector } from "@/graphics/vector";
-
-/** A longer interval between two samples is a gap. */
-export const MAX_CONTINUOUS_INTERVAL_MS = 30_000;
+import { GPS_LOST_MS } from "@/telemetry/thresholds";
 
 /** The share of the point budget that gap boundaries may take. */
 const GAP_BUDGET_RATIO = 1 / 3;
@@ -41,7 +39,7 @@ function findFarthestVertex(
 function listAnchorIndices(vertices: readonly SeriesVertex[], maxGapCount: number): number[] {
   const gapIndices = vertices
     .map(({ intervalMs }, index) => ({ intervalMs, index }))
-    .filter(({ intervalMs, index }) => index > 0 && intervalMs > MAX_CONTINUOUS_INTERVAL_MS)
+    .filter(({ intervalMs, index }) => index > 0 && intervalMs > GPS_LOST_MS)
     .sort((first, second) => second.intervalMs - first.intervalMs || first.index - second.index)
     .slice(0, maxGapCount)
     .flatMap(({ index }) => [index - 1, index]);

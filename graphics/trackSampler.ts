@@ -1,12 +1,9 @@
 import { buildFlightDna } from "@/graphics/flightDna";
 import { roundTo } from "@/graphics/math";
 import { createPlausibilityTest, type FlightRecords } from "@/graphics/plausibility";
-import {
-  MAX_CONTINUOUS_INTERVAL_MS,
-  type SeriesVertex,
-  simplifySeries,
-} from "@/graphics/simplifySeries";
+import { type SeriesVertex, simplifySeries } from "@/graphics/simplifySeries";
 import { toUnitVector } from "@/graphics/vector";
+import { GPS_LOST_MS } from "@/telemetry/thresholds";
 import type { Moment, PhaseSegment } from "@/types/flight";
 import type { FlightGraphics, ProfilePoint, TracePoint } from "@/types/graphics";
 import type { TrackSample } from "@/types/telemetry";
@@ -63,7 +60,7 @@ function toProfileVertex({ sample, intervalMs }: TimedSample): SampleVertex {
 function isAfterGap({ intervalMs, timeMs }: SampleVertex, previous?: SampleVertex): boolean {
   return (
     previous !== undefined &&
-    intervalMs > MAX_CONTINUOUS_INTERVAL_MS &&
+    intervalMs > GPS_LOST_MS &&
     intervalMs > (timeMs - previous.timeMs) / 2
   );
 }
@@ -123,7 +120,7 @@ export function createTrackSampler(): TrackSampler {
 
   function addSample(sample: TrackSample): void {
     const intervalMs = sample.timeMs - (latestTimeMs ?? sample.timeMs);
-    const isGap = intervalMs > MAX_CONTINUOUS_INTERVAL_MS;
+    const isGap = intervalMs > GPS_LOST_MS;
     firstTimeMs ??= sample.timeMs;
     latestTimeMs = sample.timeMs;
     if (sample.isRelocation) {

@@ -1,6 +1,4 @@
-import { RADIANS_PER_DEGREE } from "@/graphics/math";
-
-export const EARTH_RADIUS_M = 6_371_000;
+import { RADIANS_PER_DEGREE } from "@/telemetry/geodesy";
 
 export interface Vector {
   x: number;

@@ -34,7 +34,7 @@ export function usePermissionGate(onReady: () => void): PermissionGate {
   });
 
   // Callbacks passed to `mutate` run for the latest call only, and not after `reset`.
-  function advance(kindToRequest: PermissionKind | null): void {
+  function advanceGate(kindToRequest: PermissionKind | null): void {
     check.mutate(kindToRequest, {
       onSuccess(nextStep) {
         setStep(nextStep);
@@ -49,7 +49,7 @@ export function usePermissionGate(onReady: () => void): PermissionGate {
   const isBlocked = step?.type === "blocked";
   const handleLifecycleChange = useEffectEvent((isForeground: boolean) => {
     if (isForeground && isBlocked) {
-      advance(null);
+      advanceGate(null);
     }
   });
   useEffect(
@@ -60,10 +60,10 @@ export function usePermissionGate(onReady: () => void): PermissionGate {
   return {
     step,
     isChecking: check.isPending,
-    request: advance,
+    request: advanceGate,
     start() {
       requestedKinds.delete("foregroundLocation");
-      advance(null);
+      advanceGate(null);
     },
     cancel() {
       check.reset();

@@ -1,7 +1,7 @@
 import type { Position } from "@/types/flight";
 
-const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const EARTH_RADIUS_M = 6_371_008.8;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Wraps `angleDeg` into [-180, 180). */
 export function wrapAngleDeg(angleDeg: number): number {

@@ -47,7 +47,7 @@ export function createTrackAnalyzer(detector: PhaseDetector): TrackAnalyzer {
     arrival.addObservation(observation);
   }
 
-  function observe(observation: Observation, recordSpeedMps: number | null): void {
+  function processObservation(observation: Observation, recordSpeedMps: number | null): void {
     const wasAirborne = detector.isAirborne();
     speedPeak.addValue(recordSpeedMps, observation.timeMs, wasAirborne);
     altitudePeak.addValue(observation.altitudeM, observation.timeMs, wasAirborne);
@@ -76,7 +76,7 @@ export function createTrackAnalyzer(detector: PhaseDetector): TrackAnalyzer {
       verticalRateMps: altitude.verticalRateMps,
       verticalRateTimeMs: altitude.verticalRateTimeMs,
     };
-    observe(observation, velocity.recordSpeedMps);
+    processObservation(observation, velocity.recordSpeedMps);
     const sample: TrackSample = {
       timeMs,
       latitudeDeg,

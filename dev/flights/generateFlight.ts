@@ -41,15 +41,15 @@ function createReceiver(
   const typicalAccuracyM = random.drawUniform(6, 16);
   const errors = { northM: 0, eastM: 0, upM: 0, accuracyM: 0 };
 
-  function drift(errorM: number, deviationM: number): number {
+  function driftError(errorM: number, deviationM: number): number {
     return errorM * persistence + random.drawNormal(deviationM * Math.sqrt(1 - persistence ** 2));
   }
 
   return (state, timeMs) => {
-    errors.northM = drift(errors.northM, typicalAccuracyM / 2);
-    errors.eastM = drift(errors.eastM, typicalAccuracyM / 2);
-    errors.upM = drift(errors.upM, typicalAccuracyM / 2);
-    errors.accuracyM = drift(errors.accuracyM, typicalAccuracyM / 4);
+    errors.northM = driftError(errors.northM, typicalAccuracyM / 2);
+    errors.eastM = driftError(errors.eastM, typicalAccuracyM / 2);
+    errors.upM = driftError(errors.upM, typicalAccuracyM / 2);
+    errors.accuracyM = driftError(errors.accuracyM, typicalAccuracyM / 4);
     const isPoor = random.drawUniform(0, 1) < POOR_FIX_PROBABILITY;
     const position = projectPosition(projectPosition(state, 0, errors.northM), 90, errors.eastM);
     return {

@@ -37,7 +37,7 @@ function listCandidateBoxes({ x, y }: Point, width: number, size: Size): LabelBo
   ];
 }
 
-function overlaps(first: Box, second: Box): boolean {
+function doBoxesOverlap(first: Box, second: Box): boolean {
   return (
     first.x < second.x + second.width &&
     second.x < first.x + first.width &&
@@ -69,7 +69,7 @@ export function placeLabels<Label extends EndpointLabel>(
   const scaleBarBox = { x: 0, y: size.height - SCALE_BAR_SIZE.height, width: SCALE_BAR_SIZE.width };
   const placedBoxes: Box[] = [scaleBarBox];
   const getCost = (box: LabelBox): number =>
-    placedBoxes.some((placedBox) => overlaps(box, placedBox))
+    placedBoxes.some((placedBox) => doBoxesOverlap(box, placedBox))
       ? Number.POSITIVE_INFINITY
       : countConflicts(box, routePoints, size);
 

@@ -1,13 +1,13 @@
-import { clamp, RADIANS_PER_DEGREE } from "@/graphics/math";
+import { clamp } from "@/graphics/math";
 import {
   addScaledVector,
-  EARTH_RADIUS_M,
   getCenterVector,
   getDistance,
   normalizeVector,
   toUnitVector,
   type Vector,
 } from "@/graphics/vector";
+import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from "@/telemetry/geodesy";
 import type { Position } from "@/types/flight";
 import type { Point, Size } from "@/types/graphics";
 

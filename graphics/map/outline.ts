@@ -1,5 +1,5 @@
-import { RADIANS_PER_DEGREE } from "@/graphics/math";
 import { getCenterVector, getDistance, toUnitVector, type Vector } from "@/graphics/vector";
+import { RADIANS_PER_DEGREE } from "@/telemetry/geodesy";
 
 const CHUNK_POINT_COUNT = 24;
 

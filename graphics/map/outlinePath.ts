@@ -7,8 +7,8 @@ import {
   type Outline,
   type OutlineChunk,
 } from "@/graphics/map/outline";
-import { RADIANS_PER_DEGREE } from "@/graphics/math";
 import type { Vector } from "@/graphics/vector";
+import { RADIANS_PER_DEGREE } from "@/telemetry/geodesy";
 
 /** Path coordinates are integers in this fraction of a pixel, because integers format fastest. */
 export const UNITS_PER_PIXEL = 4;

@@ -60,7 +60,7 @@ export function createPhaseDetector(): PhaseDetector {
     return period;
   }
 
-  function takeOff(fast: ConditionRun, observation: Observation): void {
+  function recordTakeoff(fast: ConditionRun, observation: Observation): void {
     const startMs = fast.first.timeMs;
     if (period?.landing && startMs - period.landing.startMs < MIN_FLIGHT_DURATION_MS) {
       changes = changes.slice(0, period.landing.changeCount);
@@ -70,7 +70,11 @@ export function createPhaseDetector(): PhaseDetector {
     }
   }
 
-  function land(airborne: AirbornePeriod, slow: ConditionRun, observation: Observation): void {
+  function recordLanding(
+    airborne: AirbornePeriod,
+    slow: ConditionRun,
+    observation: Observation
+  ): void {
     const { before, first } = slow;
     // A recording started on final approach is short too, but shows a descent.
     const isStartedOnApproach = !airborne.isTakeoffSeen && changes.length > airborne.changeCount;
@@ -95,9 +99,9 @@ export function createPhaseDetector(): PhaseDetector {
     const { fast, slow } = evidence;
     const phase = changes.at(-1)?.phase;
     if (fast && isFlying(evidence, getLandedAtMs())) {
-      takeOff(fast, observation);
+      recordTakeoff(fast, observation);
     } else if (slow && followsHiddenTakeoff(slow, getLandedAtMs())) {
-      land(beginPeriod(slow), slow, observation);
+      recordLanding(beginPeriod(slow), slow, observation);
     } else if (phase !== "taxi") {
       const startMs = phase
         ? findTaxiInStartMs(evidence, observation)
@@ -110,7 +114,7 @@ export function createPhaseDetector(): PhaseDetector {
 
   function detectInAir(airborne: AirbornePeriod, observation: Observation): void {
     if (evidence.slow && hasLanded(changes.at(-1)?.phase ?? null, evidence.slow, observation)) {
-      land(airborne, evidence.slow, observation);
+      recordLanding(airborne, evidence.slow, observation);
       return;
     }
     const transition = findAirTransition(changes, evidence, observation);

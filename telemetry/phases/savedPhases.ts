@@ -14,7 +14,7 @@ interface Span extends Omit<PhaseChange, "detectedMs"> {
 type FoldRule = (before: Span, span: Span, after: Span) => boolean;
 
 /** Dates each phase from when its condition began, without letting it swallow the previous one. */
-function backdate(changes: readonly PhaseChange[], endTimeMs: number): Span[] {
+function backdateChanges(changes: readonly PhaseChange[], endTimeMs: number): Span[] {
   const spans: Span[] = [];
   for (const { phase, altitudeM, detectedMs, startMs: conditionStartMs } of changes) {
     const previous = spans.at(-1);
@@ -66,5 +66,5 @@ export function buildSavedPhases(
   changes: readonly PhaseChange[],
   endTimeMs: number
 ): Pick<PhaseChange, "phase" | "startMs">[] {
-  return foldSpans(foldSpans(backdate(changes, endTimeMs), isCruiseStep), isLevelOff);
+  return foldSpans(foldSpans(backdateChanges(changes, endTimeMs), isCruiseStep), isLevelOff);
 }
